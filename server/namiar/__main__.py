@@ -1,0 +1,3 @@
+from namiar.cli import main
+
+main()

@@ -1,0 +1,84 @@
+"""The engine, sessions, the declarative base and shared column types."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+from typing import Any, ClassVar
+
+from pydantic import TypeAdapter
+from sqlalchemy import URL, DateTime, Dialect, Enum, MetaData, Numeric, Text, make_url
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
+from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.types import TypeDecorator
+
+from namiar.settings import Settings
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+CONNECT_TIMEOUT_SECONDS = 5
+
+
+def get_driver_url(database_url: str) -> URL:
+    """Return the plain `postgresql://` address with psycopg as its driver."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+@asynccontextmanager
+async def open_database(settings: Settings) -> AsyncIterator[SessionFactory]:
+    engine = create_async_engine(
+        get_driver_url(settings.database_url),
+        pool_size=settings.database_pool_size,
+        pool_pre_ping=True,
+        # Statement parameters include notes and hashes, and exception messages are logged.
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+    )
+    try:
+        yield async_sessionmaker(engine, expire_on_commit=False)
+    finally:
+        await engine.dispose()
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        list[str]: ARRAY(Text),
+        datetime: DateTime(timezone=True),
+        Decimal: Numeric(16, 2),
+        StrEnum: Enum(
+            StrEnum,
+            native_enum=False,
+            length=40,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+class PydanticJson(TypeDecorator[Any]):
+    """A JSONB column whose Python value is an instance of `value_type`."""
+
+    impl = JSONB
+    cache_ok = True
+
+    def __init__(self, value_type: object) -> None:
+        super().__init__(none_as_null=True)
+        self.value_type = value_type
+        self._adapter: TypeAdapter[Any] = TypeAdapter(value_type)
+
+    def process_bind_param(self, value: object, dialect: Dialect) -> object:
+        return None if value is None else self._adapter.dump_python(value, mode="json")
+
+    def process_result_value(self, value: object, dialect: Dialect) -> object:
+        return None if value is None else self._adapter.validate_python(value)

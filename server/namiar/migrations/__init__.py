@@ -1,0 +1,10 @@
+"""Alembic migrations. They ship in the wheel, so `namiar migrate` needs no checkout."""
+
+from alembic import command
+from alembic.config import Config
+
+
+def upgrade_database(database_url: str) -> None:
+    config = Config(attributes={"database_url": database_url})
+    config.set_main_option("script_location", "namiar:migrations")
+    command.upgrade(config, "head")
