@@ -11,10 +11,61 @@ down_revision = None
 def upgrade() -> None:
     op.execute("CREATE SEQUENCE tender_revisions")
     op.create_table(
+        "backfill_checkpoints",
+        sa.Column("publication_date", sa.Date(), nullable=False),
+        sa.PrimaryKeyConstraint("publication_date", name=op.f("pk_backfill_checkpoints")),
+    )
+    op.create_table(
+        "corrections",
+        sa.Column("bzp_number", sa.Text(), nullable=False),
+        sa.Column("notice_number", sa.Text(), nullable=False),
+        sa.Column("tender_id", sa.Text(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("previous_deadline_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("new_deadline_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("bzp_number", name=op.f("pk_corrections")),
+    )
+    op.create_index(op.f("ix_corrections_tender_id"), "corrections", ["tender_id"], unique=False)
+    op.create_table(
+        "daily_import_state",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("last_read_date", sa.Date(), nullable=False),
+        sa.Column("succeeded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_daily_import_state")),
+    )
+    op.create_table(
+        "daily_runs",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_daily_runs")),
+    )
+    op.create_table(
+        "failed_notices",
+        sa.Column("record_id", sa.Text(), nullable=False),
+        sa.Column(
+            "notice_type",
+            sa.Enum(
+                "ContractNotice",
+                "NoticeUpdateNotice",
+                "TenderResultNotice",
+                name="noticetype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("publication_date", sa.Text(), nullable=False),
+        sa.Column("error_message", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("record_id", name=op.f("pk_failed_notices")),
+    )
+    op.create_table(
         "lot_results",
         sa.Column("procedure_id", sa.Text(), nullable=False),
         sa.Column("lot_number", sa.Integer(), nullable=False),
         sa.Column("tender_id", sa.Text(), nullable=True),
+        sa.Column("cited_tender_id", sa.Text(), nullable=True),
         sa.Column("notice_number", sa.Text(), nullable=False),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
@@ -29,7 +80,26 @@ def upgrade() -> None:
         sa.Column("offer_count", sa.Integer(), nullable=True),
         sa.Column("winning_price_pln", sa.Numeric(precision=16, scale=2), nullable=True),
         sa.Column("winner_name", sa.Text(), nullable=True),
+        sa.Column(
+            "awarded_cpv_prefix",
+            sa.Text(),
+            sa.Computed(
+                "CASE WHEN outcome = 'awarded' AND winning_price_pln > 0 THEN substr(main_cpv_code, 1, 5) END",
+                persisted=True,
+            ),
+            nullable=True,
+        ),
         sa.PrimaryKeyConstraint("procedure_id", "lot_number", name=op.f("pk_lot_results")),
+    )
+    op.create_index(
+        op.f("ix_lot_results_awarded_cpv_prefix_published_at"),
+        "lot_results",
+        ["awarded_cpv_prefix", "published_at"],
+        unique=False,
+        postgresql_include=["procedure_id", "offer_count", "winning_price_pln"],
+    )
+    op.create_index(
+        op.f("ix_lot_results_cited_tender_id"), "lot_results", ["cited_tender_id"], unique=False
     )
     op.create_index(op.f("ix_lot_results_tender_id"), "lot_results", ["tender_id"], unique=False)
     op.create_table(
@@ -192,6 +262,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_entitlements")),
     )
     op.create_table(
+        "match_pushes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("match_count", sa.Integer(), nullable=False),
+        sa.Column("is_claimed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_match_pushes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_match_pushes")),
+    )
+    op.create_index(
+        op.f("ix_match_pushes_is_claimed"), "match_pushes", ["is_claimed"], unique=False
+    )
+    op.create_table(
         "matches",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("tender_id", sa.Text(), nullable=False),
@@ -211,6 +294,94 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_matches_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "tender_id", name=op.f("pk_matches")),
+    )
+    op.create_index(
+        "ix_matches_hidden",
+        "matches",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT visible"),
+    )
+    op.create_table(
+        "matching_states",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("matched_revision", sa.BigInteger(), nullable=False),
+        sa.Column("check_request_count", sa.Integer(), nullable=False),
+        sa.Column("check_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("checked_on", sa.Date(), nullable=True),
+        sa.Column("checked_after_revision", sa.BigInteger(), nullable=False),
+        sa.Column("checked_tender_count", sa.Integer(), nullable=False),
+        sa.Column("is_recheck_offered", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_matching_states_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_matching_states")),
+    )
+    op.create_index(
+        op.f("ix_matching_states_check_due_at"),
+        "matching_states",
+        ["check_due_at"],
+        unique=False,
+        postgresql_where=sa.text("check_due_at IS NOT NULL"),
+    )
+    op.create_table(
+        "paid_scores",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("input_hash", sa.Text(), nullable=False),
+        sa.Column("tender_id", sa.Text(), nullable=False),
+        sa.Column("score", sa.SmallInteger(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("scored_on", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["tender_id"], ["tenders.id"], name=op.f("fk_paid_scores_tender_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_paid_scores_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "input_hash", name=op.f("pk_paid_scores")),
+    )
+    op.create_table(
+        "processed_edits",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("edit_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "rejection_code",
+            sa.Enum(
+                "invalid_request",
+                "invalid_email",
+                "password_too_short",
+                "password_too_long",
+                "profile_empty",
+                "invalid_cpv_code",
+                "checklist_full",
+                "unauthenticated",
+                "wrong_credentials",
+                "wrong_current_password",
+                "not_found",
+                "method_not_allowed",
+                "email_already_registered",
+                "magic_link_invalid",
+                "magic_link_expired",
+                "magic_link_used",
+                "body_too_large",
+                "rate_limited",
+                "explanation_limit_reached",
+                "internal_error",
+                "ai_unavailable",
+                "mail_unavailable",
+                "push_unavailable",
+                "database_unavailable",
+                name="errorcode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("processed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_processed_edits_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "edit_id", name=op.f("pk_processed_edits")),
     )
     op.create_table(
         "tender_changes",
@@ -274,6 +445,8 @@ def upgrade() -> None:
         sa.Column("is_dismissed", sa.Boolean(), nullable=False),
         sa.Column("is_opened", sa.Boolean(), nullable=False),
         sa.Column("last_read_change_id", sa.BigInteger(), nullable=False),
+        sa.Column("checklist_items", postgresql.JSONB(), nullable=False),
+        sa.Column("edit_times", postgresql.JSONB(), nullable=False),
         sa.ForeignKeyConstraint(
             ["tender_id"], ["tenders.id"], name=op.f("fk_workspace_entries_tender_id")
         ),
@@ -282,14 +455,46 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "tender_id", name=op.f("pk_workspace_entries")),
     )
+    op.create_table(
+        "push_devices",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_push_devices_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_push_devices")),
+        sa.UniqueConstraint("session_id", name=op.f("uq_push_devices_session_id")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("push_devices")
     op.drop_table("workspace_entries")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_table("tender_changes")
+    op.drop_table("processed_edits")
+    op.drop_table("paid_scores")
+    op.drop_index(
+        op.f("ix_matching_states_check_due_at"),
+        table_name="matching_states",
+        postgresql_where=sa.text("check_due_at IS NOT NULL"),
+    )
+    op.drop_table("matching_states")
+    op.drop_index(
+        "ix_matches_hidden", table_name="matches", postgresql_where=sa.text("NOT visible")
+    )
     op.drop_table("matches")
+    op.drop_index(op.f("ix_match_pushes_is_claimed"), table_name="match_pushes")
+    op.drop_table("match_pushes")
     op.drop_table("entitlements")
     op.drop_table("daily_quotas")
     op.drop_table("company_profiles")
@@ -299,5 +504,17 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tenders_deadline_at"), table_name="tenders")
     op.drop_table("tenders")
     op.drop_index(op.f("ix_lot_results_tender_id"), table_name="lot_results")
+    op.drop_index(op.f("ix_lot_results_cited_tender_id"), table_name="lot_results")
+    op.drop_index(
+        op.f("ix_lot_results_awarded_cpv_prefix_published_at"),
+        table_name="lot_results",
+        postgresql_include=["procedure_id", "offer_count", "winning_price_pln"],
+    )
     op.drop_table("lot_results")
+    op.drop_table("failed_notices")
+    op.drop_table("daily_runs")
+    op.drop_table("daily_import_state")
+    op.drop_index(op.f("ix_corrections_tender_id"), table_name="corrections")
+    op.drop_table("corrections")
+    op.drop_table("backfill_checkpoints")
     op.execute("DROP SEQUENCE tender_revisions")

@@ -1,0 +1,122 @@
+"""Keeps a `TenderIndex` of the open tenders in the memory of an API or worker process."""
+
+import asyncio
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import cached_property
+from typing import Self
+
+import structlog
+from sqlalchemy import Text, exists, func, select
+
+from namiar.clock import get_current_time
+from namiar.database import SessionFactory
+from namiar.relevance.tender_index import TenderIndex
+from namiar.tenders.facts import MatchableTender
+from namiar.tenders.models import Tender
+
+REFRESH_INTERVAL_SECONDS = 15
+
+logger = structlog.get_logger()
+
+
+@dataclass(frozen=True)
+class OpenTenders:
+    """The tenders that were open at one moment. `index` may also hold closed ones."""
+
+    index: TenderIndex
+    revisions_by_id: dict[str, int]
+
+    @cached_property
+    def latest_revision(self) -> int:
+        return max(self.revisions_by_id.values(), default=0)
+
+    def get_ids_after(self, revision: int) -> list[str]:
+        return [
+            tender_id
+            for tender_id, tender_revision in self.revisions_by_id.items()
+            if tender_revision > revision
+        ]
+
+
+class OpenTenderIndexCache:
+    """As a context manager, builds the index at once and refreshes it in the background."""
+
+    def __init__(self, session_factory: SessionFactory) -> None:
+        self._session_factory = session_factory
+        self._cached = OpenTenders(TenderIndex([]), {})
+        self._refresh_lock = asyncio.Lock()
+
+    async def __aenter__(self) -> Self:
+        self._refresh_task = asyncio.create_task(self._refresh_periodically())
+        return self
+
+    async def __aexit__(self, *exception_info: object) -> None:
+        self._refresh_task.cancel()
+        await asyncio.wait([self._refresh_task])
+
+    async def get_index(self) -> TenderIndex:
+        """Return the cached index, waiting for a refresh only while it is empty.
+
+        It lacks the tenders imported since its build and holds those closed since, so the caller
+        confirms in the database that a tender is open.
+        """
+        if not self._cached.revisions_by_id:
+            await self.refresh_index()
+        return self._cached.index
+
+    async def load_open_tenders(self) -> OpenTenders:
+        """Return the tenders that are open now, waiting for a refresh if one is needed."""
+        await self.refresh_index()
+        cached = self._cached
+        async with self._session_factory() as session:
+            statement = select(Tender.id).where(Tender.is_open_at(get_current_time()))
+            open_ids = cached.revisions_by_id.keys() & await session.scalars(statement)
+        return OpenTenders(
+            cached.index, {tender_id: cached.revisions_by_id[tender_id] for tender_id in open_ids}
+        )
+
+    async def refresh_index(self) -> None:
+        """Rebuild the index if an open tender was imported or changed since its build."""
+        async with self._refresh_lock:
+            if await self._is_stale():
+                rows = await self._load_rows()
+                self._cached = await asyncio.to_thread(_build_open_tenders, rows)
+
+    async def _refresh_periodically(self) -> None:
+        while True:
+            try:
+                await self.refresh_index()
+            except Exception:
+                logger.exception("tender_index_refresh_failed")
+            await asyncio.sleep(REFRESH_INTERVAL_SECONDS)
+
+    async def _is_stale(self) -> bool:
+        newer_tender_exists = exists().where(
+            Tender.revision > self._cached.latest_revision, Tender.is_open_at(get_current_time())
+        )
+        async with self._session_factory() as session:
+            return bool(await session.scalar(select(newer_tender_exists)))
+
+    async def _load_rows(self) -> list[tuple[int, str]]:
+        """Return each open tender's revision and JSON text, which a thread can then parse."""
+        columns = [getattr(Tender, name) for name in MatchableTender.model_fields]
+        tenders = (
+            select(Tender.revision, *columns)
+            .where(Tender.is_open_at(get_current_time()))
+            .subquery()
+        )
+        statement = select(tenders.c.revision, func.row_to_json(tenders.table_valued()).cast(Text))
+        async with self._session_factory() as session:
+            result = await session.stream(statement.order_by(tenders.c.id))
+            return [(revision, tender_json) async for revision, tender_json in result]
+
+
+def _build_open_tenders(rows: Sequence[tuple[int, str]]) -> OpenTenders:
+    tenders = []
+    revisions_by_id = {}
+    for revision, tender_json in rows:
+        tender = MatchableTender.model_validate_json(tender_json)
+        tenders.append(tender)
+        revisions_by_id[tender.id] = revision
+    return OpenTenders(TenderIndex(tenders), revisions_by_id)
