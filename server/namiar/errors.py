@@ -1,8 +1,12 @@
 """The API's error codes and its one error shape."""
 
+from collections.abc import Mapping, Sequence
 from enum import StrEnum, auto
+from typing import Any
 
 from namiar.schemas import ApiModel
+
+DESCRIBED_VALIDATION_ERROR_COUNT = 5
 
 
 class ErrorCode(StrEnum):
@@ -77,3 +81,11 @@ class DomainError(Exception):
         super().__init__(message)
         self.code = code
         self.retry_after_seconds = retry_after_seconds
+
+
+def describe_validation_errors(errors: Sequence[Mapping[str, Any]]) -> str:
+    """Name the location and type of Pydantic's `errors`. Their messages can quote the input."""
+    return "; ".join(
+        f"{'.'.join(map(str, error['loc']))}: {error['type']}"
+        for error in errors[:DESCRIBED_VALIDATION_ERROR_COUNT]
+    )

@@ -103,6 +103,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_lot_results_tender_id"), "lot_results", ["tender_id"], unique=False)
     op.create_table(
+        "magic_links",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("pl", "en", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_magic_links")),
+    )
+    op.create_index(op.f("ix_magic_links_email"), "magic_links", ["email"], unique=False)
+    op.create_table(
         "tenders",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("notice_number", sa.Text(), nullable=False),
@@ -307,7 +321,8 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("matched_revision", sa.BigInteger(), nullable=False),
         sa.Column("check_request_count", sa.Integer(), nullable=False),
-        sa.Column("check_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_check_queued", sa.Boolean(), nullable=False),
+        sa.Column("check_leased_until", sa.DateTime(timezone=True), nullable=True),
         sa.Column("checked_on", sa.Date(), nullable=True),
         sa.Column("checked_after_revision", sa.BigInteger(), nullable=False),
         sa.Column("checked_tender_count", sa.Integer(), nullable=False),
@@ -318,11 +333,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_matching_states")),
     )
     op.create_index(
-        op.f("ix_matching_states_check_due_at"),
+        "ix_matching_states_queued",
         "matching_states",
-        ["check_due_at"],
+        ["user_id"],
         unique=False,
-        postgresql_where=sa.text("check_due_at IS NOT NULL"),
+        postgresql_where=sa.text("is_check_queued"),
     )
     op.create_table(
         "paid_scores",
@@ -384,6 +399,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "edit_id", name=op.f("pk_processed_edits")),
     )
     op.create_table(
+        "rate_limit_counters",
+        sa.Column("rule_name", sa.Text(), nullable=False),
+        sa.Column("subject_hash", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_rate_limit_counters_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("rule_name", "subject_hash", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_index(
+        op.f("ix_rate_limit_counters_email"), "rate_limit_counters", ["email"], unique=False
+    )
+    op.create_index(
+        op.f("ix_rate_limit_counters_user_id"), "rate_limit_counters", ["user_id"], unique=False
+    )
+    op.create_table(
         "tender_changes",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("tender_id", sa.Text(), nullable=False),
@@ -423,6 +460,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("password_reset_allowed_until", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
         ),
@@ -481,12 +519,15 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_table("tender_changes")
+    op.drop_index(op.f("ix_rate_limit_counters_user_id"), table_name="rate_limit_counters")
+    op.drop_index(op.f("ix_rate_limit_counters_email"), table_name="rate_limit_counters")
+    op.drop_table("rate_limit_counters")
     op.drop_table("processed_edits")
     op.drop_table("paid_scores")
     op.drop_index(
-        op.f("ix_matching_states_check_due_at"),
+        "ix_matching_states_queued",
         table_name="matching_states",
-        postgresql_where=sa.text("check_due_at IS NOT NULL"),
+        postgresql_where=sa.text("is_check_queued"),
     )
     op.drop_table("matching_states")
     op.drop_index(
@@ -503,6 +544,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tenders_procedure_id"), table_name="tenders")
     op.drop_index(op.f("ix_tenders_deadline_at"), table_name="tenders")
     op.drop_table("tenders")
+    op.drop_index(op.f("ix_magic_links_email"), table_name="magic_links")
+    op.drop_table("magic_links")
     op.drop_index(op.f("ix_lot_results_tender_id"), table_name="lot_results")
     op.drop_index(op.f("ix_lot_results_cited_tender_id"), table_name="lot_results")
     op.drop_index(
