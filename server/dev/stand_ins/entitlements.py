@@ -1,8 +1,8 @@
 from uuid import UUID
 
-from namiar.plans.interfaces import Entitlement, EntitlementStatus, PlanName
+from namiar.plans.interfaces import FREE_ENTITLEMENT, Entitlement, EntitlementStatus, PlanName
 
-FREE_ENTITLEMENT = Entitlement(plan=PlanName.FREE, status=EntitlementStatus.ACTIVE)
+STANDARD_ENTITLEMENT = Entitlement(plan=PlanName.STANDARD, status=EntitlementStatus.ACTIVE)
 
 
 class FakeEntitlementService:

@@ -20,6 +20,7 @@ class CachedEntitlement(Base):
     plan: Mapped[PlanName]
     status: Mapped[EntitlementStatus]
     current_period_end: Mapped[datetime | None]
+    # When the request that first returned these values started.
     fetched_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     @classmethod
