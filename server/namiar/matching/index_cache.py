@@ -1,6 +1,7 @@
 """Keeps a `TenderIndex` of the open tenders in the memory of an API or worker process."""
 
 import asyncio
+from bisect import bisect_right
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cached_property
@@ -31,12 +32,19 @@ class OpenTenders:
     def latest_revision(self) -> int:
         return max(self.revisions_by_id.values(), default=0)
 
-    def get_ids_after(self, revision: int) -> list[str]:
-        return [
+    def get_ids_after(self, revision: int) -> set[str]:
+        return {
             tender_id
             for tender_id, tender_revision in self.revisions_by_id.items()
             if tender_revision > revision
-        ]
+        }
+
+    def count_tenders_after(self, revision: int) -> int:
+        return len(self._sorted_revisions) - bisect_right(self._sorted_revisions, revision)
+
+    @cached_property
+    def _sorted_revisions(self) -> list[int]:
+        return sorted(self.revisions_by_id.values())
 
 
 class OpenTenderIndexCache:

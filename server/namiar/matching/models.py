@@ -40,7 +40,7 @@ class MatchingState(Base):
 
     __tablename__ = "matching_states"
     __table_args__ = (
-        Index(None, "check_due_at", postgresql_where=text("check_due_at IS NOT NULL")),
+        Index("ix_matching_states_queued", "user_id", postgresql_where=text("is_check_queued")),
     )
 
     user_id: Mapped[UUID] = mapped_column(
@@ -50,8 +50,8 @@ class MatchingState(Base):
     matched_revision: Mapped[int] = mapped_column(BigInteger, default=0)
     # Results that were computed before the latest increment are stale and are not stored.
     check_request_count: Mapped[int] = mapped_column(default=0)
-    # When a worker may next claim the queued profile check. Null when none is queued.
-    check_due_at: Mapped[datetime | None]
+    is_check_queued: Mapped[bool] = mapped_column(default=False)
+    check_leased_until: Mapped[datetime | None]
     # On `checked_on`, the profile was compared with the `checked_tender_count` open tenders
     # above `checked_after_revision`.
     checked_on: Mapped[date | None]

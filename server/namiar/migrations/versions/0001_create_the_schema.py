@@ -276,6 +276,39 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_entitlements")),
     )
     op.create_table(
+        "explanation_quotas",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("quota_date", sa.Date(), nullable=False),
+        sa.Column("used", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_explanation_quotas_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "quota_date", name=op.f("pk_explanation_quotas")),
+    )
+    op.create_table(
+        "explanations",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("tender_id", sa.Text(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("pl", "en", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("tender_revision", sa.BigInteger(), nullable=False),
+        sa.Column("content", postgresql.JSONB(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["tender_id"], ["tenders.id"], name=op.f("fk_explanations_tender_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_explanations_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "tender_id", "language", name=op.f("pk_explanations")),
+    )
+    op.create_table(
         "match_pushes",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("match_count", sa.Integer(), nullable=False),
@@ -536,6 +569,8 @@ def downgrade() -> None:
     op.drop_table("matches")
     op.drop_index(op.f("ix_match_pushes_is_claimed"), table_name="match_pushes")
     op.drop_table("match_pushes")
+    op.drop_table("explanations")
+    op.drop_table("explanation_quotas")
     op.drop_table("entitlements")
     op.drop_table("daily_quotas")
     op.drop_table("company_profiles")

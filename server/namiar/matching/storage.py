@@ -1,0 +1,121 @@
+"""Stores a batch of scoring results with a fixed number of statements."""
+
+from collections import Counter
+from collections.abc import Sequence
+from datetime import date, datetime
+from uuid import UUID
+
+from sqlalchemy import SmallInteger, Text, Uuid, delete, false, func, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from namiar.accounts.models import User
+from namiar.clock import get_current_time, get_warsaw_date
+from namiar.events.publisher import publish_event
+from namiar.events.schemas import EventType
+from namiar.matching.index_cache import OpenTenders
+from namiar.matching.models import Match, MatchingState
+from namiar.matching.quota import lock_accounts, reveal_matches_within_limit
+from namiar.matching.scoring import ScoringOutcome, ScoringResult
+from namiar.tenders.models import Tender
+
+
+async def store_results(
+    session: AsyncSession, *, results: Sequence[ScoringResult], open_tenders: OpenTenders
+) -> Counter[UUID]:
+    """Store matches, quotas and watermarks. Return each account's count of newly visible matches.
+
+    Results are discarded for an account that was deleted, queued a check or was matched with
+    newer tenders while they were computed.
+    """
+    results = [result for result in results if result.outcome != ScoringOutcome.DEFERRED]
+    states = await _lock_states(session, user_ids=[result.account.user_id for result in results])
+    results = [
+        result
+        for result in results
+        if (state := states.get(result.account.user_id))
+        and state.check_request_count == result.account.check_request_count
+        and state.matched_revision <= open_tenders.latest_revision
+    ]
+    user_ids = [result.account.user_id for result in results]
+    now = get_current_time()
+
+    await _delete_rescored_hidden_matches(session, user_ids=user_ids)
+    await _insert_hidden_matches(session, results=results, now=now)
+    revealed_counts = await reveal_matches_within_limit(session, user_ids=user_ids, now=now)
+    for result in results:
+        state = states[result.account.user_id]
+        _advance_state(state, result.outcome, open_tenders, today=get_warsaw_date(now))
+    await publish_event(session, event_type=EventType.MATCHES_CHANGED, user_ids=user_ids)
+    return revealed_counts
+
+
+async def _lock_states(
+    session: AsyncSession, *, user_ids: Sequence[UUID]
+) -> dict[UUID, MatchingState]:
+    user_ids = await lock_accounts(session, user_ids=user_ids)
+    await session.execute(
+        insert(MatchingState)
+        .from_select([MatchingState.user_id], select(User.id).where(User.id.in_(user_ids)))
+        .on_conflict_do_nothing()
+    )
+    states = await session.scalars(select(MatchingState).where(MatchingState.user_id.in_(user_ids)))
+    return {state.user_id: state for state in states}
+
+
+async def _delete_rescored_hidden_matches(
+    session: AsyncSession, *, user_ids: Sequence[UUID]
+) -> None:
+    """Delete the hidden matches above each watermark. Those that still fit are inserted again."""
+    tender_revision = select(Tender.revision).where(Tender.id == Match.tender_id)
+    watermark = select(MatchingState.matched_revision).where(MatchingState.user_id == Match.user_id)
+    await session.execute(
+        delete(Match)
+        .where(Match.user_id.in_(user_ids), ~Match.visible)
+        .where(tender_revision.scalar_subquery() > watermark.scalar_subquery())
+        .execution_options(synchronize_session=False)
+    )
+
+
+async def _insert_hidden_matches(
+    session: AsyncSession, *, results: Sequence[ScoringResult], now: datetime
+) -> None:
+    """Skip tenders that closed during scoring, and keep existing visible matches unchanged."""
+    user_ids = [result.account.user_id for result in results for _ in result.matches]
+    matches = [match for result in results for match in result.matches]
+    rows = (
+        func.unnest(
+            literal(user_ids, ARRAY(Uuid)),
+            literal([match.tender_id for match in matches], ARRAY(Text)),
+            literal([match.score for match in matches], ARRAY(SmallInteger)),
+            literal([match.reason for match in matches], ARRAY(Text)),
+        )
+        .table_valued("user_id", "tender_id", "score", "reason")
+        .render_derived()
+    )
+    new_matches = (
+        select(rows, literal(get_warsaw_date(now)).label("matched_on"), false().label("visible"))
+        .join_from(rows, Tender, Tender.id == rows.c.tender_id)
+        .where(Tender.is_open_at(now))
+    )
+    await session.execute(
+        insert(Match)
+        .from_select(new_matches.selected_columns.keys(), new_matches)
+        .on_conflict_do_nothing()
+    )
+
+
+def _advance_state(
+    state: MatchingState, outcome: ScoringOutcome, open_tenders: OpenTenders, *, today: date
+) -> None:
+    state.is_check_queued = False
+    if outcome == ScoringOutcome.FAILED:
+        return
+    if state.matched_revision == 0:
+        state.is_recheck_offered = False
+    if state.checked_on != today or state.matched_revision < state.checked_after_revision:
+        state.checked_on = today
+        state.checked_after_revision = state.matched_revision
+    state.checked_tender_count = open_tenders.count_tenders_after(state.checked_after_revision)
+    if outcome == ScoringOutcome.COMPLETE:
+        state.matched_revision = open_tenders.latest_revision
