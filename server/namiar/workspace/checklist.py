@@ -36,7 +36,8 @@ def merge_points(
         _build_suggested_item(point, unmatched_items.pop(key, None))
         for key, point in points_by_key.items()
     ]
-    return prune_tombstones(suggested_items + [*map(_mark_if_obsolete, unmatched_items.values())])
+    other_items = [_mark_if_obsolete(item) for item in unmatched_items.values()]
+    return prune_tombstones(suggested_items + other_items)
 
 
 def _build_suggested_item(
