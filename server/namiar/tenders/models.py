@@ -63,6 +63,7 @@ class Tender(Base):
     secured_lot_count: Mapped[int]
 
     cancelled_at: Mapped[datetime | None]
+    # When the record with this `raw_hash` was stored.
     imported_at: Mapped[datetime] = mapped_column(default=get_current_time)
     # Takes the sequence's next value on insert and on every update. Matching reads the tenders
     # above a profile's last matched revision.

@@ -17,13 +17,12 @@ def upgrade() -> None:
     )
     op.create_table(
         "corrections",
-        sa.Column("bzp_number", sa.Text(), nullable=False),
         sa.Column("notice_number", sa.Text(), nullable=False),
         sa.Column("tender_id", sa.Text(), nullable=False),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("previous_deadline_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("new_deadline_at", sa.DateTime(timezone=True), nullable=True),
-        sa.PrimaryKeyConstraint("bzp_number", name=op.f("pk_corrections")),
+        sa.PrimaryKeyConstraint("notice_number", name=op.f("pk_corrections")),
     )
     op.create_index(op.f("ix_corrections_tender_id"), "corrections", ["tender_id"], unique=False)
     op.create_table(
