@@ -8,7 +8,6 @@ class Subject(StrEnum):
     """
 
     OFFER_FORM = auto()
-    ELECTRONIC_SIGNATURE = auto()
     PRELIMINARY_DECLARATION = auto()
     PRICE_BREAKDOWN = auto()
     BID_SECURITY = auto()
@@ -29,7 +28,6 @@ class Subject(StrEnum):
     SITE_VISIT = auto()
     RESERVED_CONTRACT = auto()
     SHORT_DEADLINE = auto()
-    SHORT_DURATION = auto()
     PERFORMANCE_BOND = auto()
     CRITERIA = auto()
     LOTS = auto()
@@ -40,3 +38,8 @@ class Subject(StrEnum):
     ELECTRONIC_AUCTION = auto()
     DESIGN_AND_BUILD = auto()
     LUMP_SUM = auto()
+    # Only a language model reports the subjects below.
+    SHORT_DURATION = auto()
+    WARRANTY = auto()
+    PENALTIES = auto()
+    PAYMENT = auto()

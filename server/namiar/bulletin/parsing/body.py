@@ -31,15 +31,12 @@ class Heading:
         return "\n".join(filter(None, map(collapse_whitespace, text.splitlines())))
 
     def _iterate_text_nodes(self) -> Iterator[str]:
-        for child in self._element:
-            yield from child.itertext()
-            yield child.tail or ""
+        yield from map(_get_text_with_tail, self._element)
         yield self._element.tail or ""
         for sibling in self._element.itersiblings():
             if sibling.tag in _HEADING_TAGS:
                 break
-            yield from sibling.itertext()
-            yield sibling.tail or ""
+            yield _get_text_with_tail(sibling)
 
 
 class NoticeBody:
@@ -97,3 +94,9 @@ def parse_notice_body(html: str) -> NoticeBody:
         raise NoticeParseError("htmlBody has no elements")
     etree.strip_elements(root, "style", "script", "header", "footer", with_tail=False)
     return NoticeBody([Heading(element) for element in root.iter(_HEADING_TAGS)])
+
+
+def _get_text_with_tail(element: etree._Element) -> str:
+    # Most elements are a childless `br` or `span`, for which `itertext` is slow.
+    text = "\n".join(element.itertext()) if len(element) else element.text
+    return f"{text or ''}\n{element.tail or ''}"

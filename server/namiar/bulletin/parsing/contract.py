@@ -38,14 +38,13 @@ _ORDER_TYPES = {
     "Services": OrderType.SERVICES,
     "Usługi": OrderType.SERVICES,
 }
-# Each pattern matches the `tenderType` of a contract (1.x) or of a framework agreement (11.x),
-# and the legal basis in item 2.16 or 2.17.
-_PROCEDURE_PATTERNS = {
-    ProcedureType.BASIC_WITHOUT_NEGOTIATION: r"^11?\.1\.1$|art\. 275 pkt 1\b",
-    ProcedureType.BASIC_WITH_OPTIONAL_NEGOTIATION: r"^11?\.1\.2$|art\. 275 pkt 2\b",
-    ProcedureType.BASIC_WITH_NEGOTIATION: r"^11?\.1\.3$|art\. 275 pkt 3\b",
-    ProcedureType.INNOVATION_PARTNERSHIP: r"^11?\.2$|art\. 297\b",
+_PROCEDURE_TYPES = {
+    "1.1.1": ProcedureType.BASIC_WITHOUT_NEGOTIATION,
+    "1.1.2": ProcedureType.BASIC_WITH_OPTIONAL_NEGOTIATION,
+    "1.1.3": ProcedureType.BASIC_WITH_NEGOTIATION,
+    "1.2": ProcedureType.INNOVATION_PARTNERSHIP,
 }
+_BASIC_PROCEDURE_BASIS = re.compile(r"art\. 275 pkt ([123])\b")
 
 
 def parse_contract_notice(record: NoticeRecord) -> TenderFacts:
@@ -128,8 +127,8 @@ def _get_voivodeship(fields: RecordFields, body: NoticeBody) -> Voivodeship | No
 
 
 def _get_procedure_type(fields: RecordFields, body: NoticeBody) -> ProcedureType:
-    text = fields.tender_type or body.get_value("2.16") or body.get_value("2.17")
-    for procedure_type, pattern in _PROCEDURE_PATTERNS.items():
-        if re.search(pattern, text):
-            return procedure_type
-    return ProcedureType.OTHER
+    """A framework agreement has its own `tenderType` codes, and item 2.17 instead of 2.16."""
+    if fields.tender_type in _PROCEDURE_TYPES:
+        return _PROCEDURE_TYPES[fields.tender_type]
+    legal_basis = _BASIC_PROCEDURE_BASIS.search(body.get_line("2.16") or body.get_line("2.17"))
+    return _PROCEDURE_TYPES[f"1.1.{legal_basis[1]}"] if legal_basis else ProcedureType.OTHER

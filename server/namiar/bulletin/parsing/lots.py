@@ -5,10 +5,10 @@ from decimal import Decimal
 
 from namiar.bulletin.parsing.amounts import parse_amount
 from namiar.bulletin.parsing.body import NoticeBody
-from namiar.bulletin.parsing.lot_titles import build_lot_titles
+from namiar.bulletin.parsing.lot_titles import LOT_TITLE_MAX_LENGTH, build_lot_titles
 from namiar.bulletin.parsing.values import find_cpv_codes, parse_period
 from namiar.tenders.facts import Criterion, Lot
-from namiar.text import collapse_whitespace
+from namiar.text import collapse_whitespace, truncate_text
 
 _WEIGHT = re.compile(r"([0-9]{1,3}(?:[.,][0-9]+)?) ?(?:%|pkt)?")
 
@@ -20,7 +20,7 @@ def parse_lots(bodies: dict[int, NoticeBody], *, bid_securities: dict[int, Decim
     return [
         Lot(
             number=number,
-            title=titles[number],
+            title=titles[number] or _get_main_cpv_label(body),
             description=descriptions[number],
             value_pln=parse_amount(body.get_value("4.2.5")) or None,
             main_cpv_code=next(iter(find_cpv_codes(body.get_value("4.2.6"))), None),
@@ -53,6 +53,10 @@ def parse_criteria(body: NoticeBody) -> list[Criterion]:
             weight = _parse_weight(heading.get_value())
             criteria[-1] = Criterion(name=criteria[-1].name, weight_pct=weight)
     return criteria
+
+
+def _get_main_cpv_label(body: NoticeBody) -> str:
+    return truncate_text(body.get_line("4.2.6").partition(" - ")[2], LOT_TITLE_MAX_LENGTH)
 
 
 def _parse_weight(text: str) -> float | None:
