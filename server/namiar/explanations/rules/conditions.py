@@ -5,7 +5,7 @@ from typing import NamedTuple
 
 from namiar.bulletin.parsing.terms import ItemNumber
 from namiar.explanations.rules.findings import Finding
-from namiar.explanations.rules.mentions import Notice
+from namiar.explanations.rules.mentions import Mention, Notice
 from namiar.explanations.rules.wording import Text, format_amount, format_list
 from namiar.explanations.subjects import Subject
 

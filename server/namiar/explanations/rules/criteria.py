@@ -14,7 +14,7 @@ from namiar.text import truncate_text
 _PRICE = Text("cena", "price")
 _COMMON_NAMES = {
     r"^(?:\w+ )?(?:cena|koszt)(?: (?:ofert\w+|brutto|całkowita|zamówienia))*\W*\w?\W*$": _PRICE,
-    r"(?:okres|termin|długość|wydłużenie) (?:\w+ ){0,2}(?:gwarancji|rękojmi)|^gwarancja|^rękojmia": (
+    r"(?:okres|termin|długość|wydłużenie) (?:\w+ ){0,2}(?:gwarancji|rękojmi)|^gwarancj|^rękojm": (
         Text("okres gwarancji", "warranty period")
     ),
     r"doświadczeni": Text("doświadczenie", "experience"),

@@ -20,7 +20,7 @@ _PRICE_DOCUMENTS = {
     ),
 }
 _PRODUCT_DOCUMENTS = {
-    r"\bkart\w* (?:katalog|techn|charakteryst|produkt)|\bkatalog|\bfolder|\bulot[ek]|\bbroszur": Text(
+    r"\b(?:kart\w* (?:katalog|techn|charakteryst|produkt)|katalog|folder|ulot[ek]|broszur)": Text(
         "karty produktów", "product data sheets"
     ),
     r"\bcertyfikat|\batest|\baprobat": Text("certyfikaty lub atesty", "certificates"),

@@ -11,8 +11,8 @@ from namiar.tenders.facts import TenderFacts
 
 _BID_SECURITY_AMOUNT = r"(?:wadium.{0,80}?)?\d[\d .]*(?:,\d\d\b| ?(?:zł|złotych|pln)\b)"
 _BOND_PERCENTAGE = (
-    r"\bzabezpieczeni\w+ należytego wykonania.{0,120}?(?<![\d,.])(?P<percentage>10|[0-9](?:,[0-9])?)"
-    r" ?%"
+    r"\bzabezpieczeni\w+ należytego wykonania.{0,120}?"
+    r"(?<![\d,.])(?P<percentage>10|[0-9](?:,[0-9])?) ?%"
 )
 
 
