@@ -26,7 +26,7 @@ def get_warsaw_time(day: date, *, hour: int, minute: int = 0) -> datetime:
     return datetime.combine(day, time(hour, minute), WARSAW)
 
 
-def _generate_bzp_number() -> str:
+def generate_bzp_number() -> str:
     return format_bzp_number(get_current_date().year, next(_serial_numbers))
 
 
@@ -43,7 +43,7 @@ class Authority:
 
 @dataclass(frozen=True, kw_only=True)
 class NoticeDraft:
-    bzp_number: str = field(default_factory=_generate_bzp_number)
+    bzp_number: str = field(default_factory=generate_bzp_number)
     version: int = 1
     published_at: datetime = field(default_factory=get_current_time)
 
@@ -119,3 +119,6 @@ class ResultDraft(NoticeDraft):
 
     contract: ContractDraft = field(default_factory=ContractDraft)
     lots: Sequence[ResultLotDraft] = (ResultLotDraft(),)
+
+
+AnyDraft = ContractDraft | CorrectionDraft | ResultDraft

@@ -11,6 +11,7 @@ from jinja2 import Environment, FileSystemLoader, StrictUndefined
 
 from dev.notices import form_values
 from dev.notices.drafts import (
+    AnyDraft,
     ContractDraft,
     CorrectionDraft,
     LotDraft,
@@ -29,6 +30,16 @@ _templates = Environment(
     trim_blocks=True,
 )
 _templates.globals.update(form=form_values, get_warsaw_date=get_warsaw_date, timedelta=timedelta)
+
+
+def build_record(draft: AnyDraft) -> NoticeRecord:
+    match draft:
+        case ContractDraft():
+            return build_contract_record(draft)
+        case CorrectionDraft():
+            return build_correction_record(draft)
+        case ResultDraft():
+            return build_result_record(draft)
 
 
 def build_contract_record(contract: ContractDraft) -> NoticeRecord:
