@@ -1,7 +1,7 @@
 from datetime import datetime
 from decimal import Decimal
 
-from sqlalchemy import Computed, Index
+from sqlalchemy import BigInteger, Computed, Double, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from namiar.bulletin.notices import LotOutcome
@@ -20,7 +20,7 @@ class LotResult(Base):
             None,
             "awarded_cpv_prefix",
             "published_at",
-            postgresql_include=["procedure_id", "offer_count", "winning_price_pln"],
+            postgresql_include=["procedure_hash", "offer_count", "float_price_pln"],
         ),
     )
 
@@ -38,6 +38,15 @@ class LotResult(Base):
     offer_count: Mapped[int | None]
     winning_price_pln: Mapped[Decimal | None]
     winner_name: Mapped[str | None]
+
+    # The statistics read these two fixed-width copies, which sort several times faster than text
+    # and NUMERIC. A collision among the 64-bit hashes of one CPV prefix is negligible.
+    procedure_hash: Mapped[int] = mapped_column(
+        BigInteger, Computed("hashtextextended(procedure_id, 0)", persisted=True)
+    )
+    float_price_pln: Mapped[float | None] = mapped_column(
+        Double, Computed("winning_price_pln", persisted=True)
+    )
     # Null for a lot that the statistics exclude.
     awarded_cpv_prefix: Mapped[str | None] = mapped_column(
         Computed(

@@ -3,7 +3,7 @@
 from decimal import Decimal
 from itertools import pairwise
 
-from sqlalchemy import ColumnElement, Double, Numeric, func, literal, select
+from sqlalchemy import ColumnElement, Double, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -37,8 +37,7 @@ async def get_award_statistics(
     is_similar = (LotResult.awarded_cpv_prefix == cpv_prefix) & (
         LotResult.published_at >= period_start
     )
-    procedure_count = await _count_procedures(session, is_similar)
-    has_summary = procedure_count >= MIN_PROCEDURE_COUNT
+    procedure_count, summary = await _summarize_awards(session, is_similar)
     # The vocabulary has no entry for the prefix of a few codes.
     prefix_label = get_cpv_label(cpv_prefix.ljust(CODE_DIGIT_COUNT, "0"), language)
     return Statistics(
@@ -46,28 +45,26 @@ async def get_award_statistics(
         cpv_label=prefix_label or get_cpv_label(main_cpv_code, language),
         period_months=PERIOD_MONTHS,
         procedure_count=procedure_count,
-        summary=await _summarize_awards(session, is_similar) if has_summary else None,
+        summary=summary,
     )
 
 
-async def _count_procedures(session: AsyncSession, is_similar: ColumnElement[bool]) -> int:
-    # PostgreSQL hashes a DISTINCT subquery, but sorts for `count(DISTINCT ...)`.
-    procedures = select(LotResult.procedure_id).where(is_similar).distinct().subquery()
-    return (await session.scalars(select(func.count()).select_from(procedures))).one()
-
-
-async def _summarize_awards(session: AsyncSession, is_similar: ColumnElement[bool]) -> AwardSummary:
+async def _summarize_awards(
+    session: AsyncSession, is_similar: ColumnElement[bool]
+) -> tuple[int, AwardSummary | None]:
+    """Return the procedure count, and the summary if that count is sufficient."""
     fractions = literal(QUARTILE_FRACTIONS, ARRAY(Double))
     statement = select(
-        func.percentile_cont(fractions)
-        .within_group(LotResult.winning_price_pln)
-        .cast(ARRAY(Double)),
+        func.count(LotResult.procedure_hash.distinct()),
+        func.percentile_cont(fractions).within_group(LotResult.float_price_pln).cast(ARRAY(Double)),
         # An awarded lot had at least one offer, so a count of 0 is an input error.
         func.percentile_cont(0.5).within_group(func.nullif(LotResult.offer_count, 0)),
     ).where(is_similar)
-    prices, median_offer_count = (await session.execute(statement)).one()
+    procedure_count, prices, median_offer_count = (await session.execute(statement)).one()
+    if procedure_count < MIN_PROCEDURE_COUNT:
+        return procedure_count, None
     quartiles = PriceQuartiles(*map(round_price, prices))
-    return AwardSummary(
+    return procedure_count, AwardSummary(
         min_price_pln=quartiles.minimum,
         lower_quartile_price_pln=quartiles.lower,
         median_price_pln=quartiles.median,
@@ -83,8 +80,8 @@ async def _build_histogram(
     session: AsyncSession, is_similar: ColumnElement[bool], bounds: list[Decimal]
 ) -> list[PriceBucket]:
     """The first and the last bucket also count the outliers beyond `bounds`."""
-    inner_bounds = literal(bounds[1:-1], ARRAY(Numeric))
-    bucket_index = func.width_bucket(LotResult.winning_price_pln, inner_bounds)
+    inner_bounds = literal([float(bound) for bound in bounds[1:-1]], ARRAY(Double))
+    bucket_index = func.width_bucket(LotResult.float_price_pln, inner_bounds)
     statement = select(bucket_index, func.count()).where(is_similar).group_by(bucket_index)
     award_counts: dict[int, int] = dict((await session.execute(statement)).all())
     return [

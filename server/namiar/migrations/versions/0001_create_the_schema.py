@@ -80,6 +80,18 @@ def upgrade() -> None:
         sa.Column("winning_price_pln", sa.Numeric(precision=16, scale=2), nullable=True),
         sa.Column("winner_name", sa.Text(), nullable=True),
         sa.Column(
+            "procedure_hash",
+            sa.BigInteger(),
+            sa.Computed("hashtextextended(procedure_id, 0)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "float_price_pln",
+            sa.Double(),
+            sa.Computed("winning_price_pln", persisted=True),
+            nullable=True,
+        ),
+        sa.Column(
             "awarded_cpv_prefix",
             sa.Text(),
             sa.Computed(
@@ -95,7 +107,7 @@ def upgrade() -> None:
         "lot_results",
         ["awarded_cpv_prefix", "published_at"],
         unique=False,
-        postgresql_include=["procedure_id", "offer_count", "winning_price_pln"],
+        postgresql_include=["procedure_hash", "offer_count", "float_price_pln"],
     )
     op.create_index(
         op.f("ix_lot_results_cited_tender_id"), "lot_results", ["cited_tender_id"], unique=False
@@ -585,7 +597,7 @@ def downgrade() -> None:
     op.drop_index(
         op.f("ix_lot_results_awarded_cpv_prefix_published_at"),
         table_name="lot_results",
-        postgresql_include=["procedure_id", "offer_count", "winning_price_pln"],
+        postgresql_include=["procedure_hash", "offer_count", "float_price_pln"],
     )
     op.drop_table("lot_results")
     op.drop_table("failed_notices")
