@@ -16,6 +16,7 @@ from namiar.ai.client import AiClient, AiUnavailableError, TenderScore
 from namiar.clock import get_current_date
 from namiar.database import SessionFactory
 from namiar.matching.accounts import MatchingAccount
+from namiar.matching.concurrency import gather_to_completion
 from namiar.matching.models import Match, PaidScore
 from namiar.matching.quota import lock_accounts
 from namiar.relevance.candidates import Candidate, MatchingProfile
@@ -112,17 +113,15 @@ class PaidScorer:
             self._request_batch(account, candidates[start : start + self._batch_size], input_hashes)
             for start in range(0, len(candidates), self._batch_size)
         ]
-        scores = []
-        # Every request completes and stores its scores before an error propagates.
-        for reply in await asyncio.gather(*requests, return_exceptions=True):
-            if isinstance(reply, AiUnavailableError):
-                logger.warning("model_unavailable", user_id=str(account.user_id), error=str(reply))
-                self._failed_account_count += 1
-            if isinstance(reply, BaseException):
-                raise reply
-            scores += reply
+        try:
+            # A failed request must not cancel the others, whose scores are already paid for.
+            replies = await gather_to_completion(requests)
+        except AiUnavailableError as error:
+            logger.warning("model_unavailable", user_id=str(account.user_id), error=str(error))
+            self._failed_account_count += 1
+            raise
         self._failed_account_count = 0
-        return scores
+        return [score for reply in replies for score in reply]
 
     async def _request_batch(
         self, account: MatchingAccount, candidates: list[Candidate], input_hashes: dict[str, str]

@@ -11,6 +11,7 @@ import structlog
 from namiar.ai.client import AiClient, AiUnavailableError, TenderScore
 from namiar.database import DATABASE_UNAVAILABLE_ERRORS, SessionFactory
 from namiar.matching.accounts import MatchingAccount
+from namiar.matching.concurrency import gather_to_completion
 from namiar.matching.index_cache import OpenTenders
 from namiar.matching.paid_scoring import PaidScorer
 from namiar.relevance.candidates import MATCH_MIN_SCORE, Candidate
@@ -60,8 +61,8 @@ class BatchScorer:
     async def score_accounts(self, accounts: Sequence[MatchingAccount]) -> list[ScoringResult]:
         """Score each account against the open tenders above its watermark."""
         candidates = await asyncio.to_thread(self._find_candidates, accounts)
-        return await asyncio.gather(
-            *(self._score_account(account, candidates.get(account)) for account in accounts)
+        return await gather_to_completion(
+            self._score_account(account, candidates.get(account)) for account in accounts
         )
 
     def _find_candidates(

@@ -2,10 +2,10 @@
 
 from collections import Counter
 from collections.abc import Sequence
-from datetime import date, datetime
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import SmallInteger, Text, Uuid, delete, false, func, literal, select
+from sqlalchemy import SmallInteger, Text, Uuid, delete, false, func, literal, select, update
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -37,15 +37,19 @@ async def store_results(
         and state.check_request_count == result.account.check_request_count
         and state.matched_revision <= open_tenders.latest_revision
     ]
+    if not results:
+        return Counter()
     user_ids = [result.account.user_id for result in results]
     now = get_current_time()
 
     await _delete_rescored_hidden_matches(session, user_ids=user_ids)
     await _insert_hidden_matches(session, results=results, now=now)
     revealed_counts = await reveal_matches_within_limit(session, user_ids=user_ids, now=now)
-    for result in results:
-        state = states[result.account.user_id]
-        _advance_state(state, result.outcome, open_tenders, today=get_warsaw_date(now))
+    next_states = [
+        _get_next_state(states[result.account.user_id], result.outcome, open_tenders, now=now)
+        for result in results
+    ]
+    await session.execute(update(MatchingState), next_states)
     await publish_event(session, event_type=EventType.MATCHES_CHANGED, user_ids=user_ids)
     return revealed_counts
 
@@ -105,17 +109,24 @@ async def _insert_hidden_matches(
     )
 
 
-def _advance_state(
-    state: MatchingState, outcome: ScoringOutcome, open_tenders: OpenTenders, *, today: date
-) -> None:
-    state.is_check_queued = False
+def _get_next_state(
+    state: MatchingState, outcome: ScoringOutcome, open_tenders: OpenTenders, *, now: datetime
+) -> dict[str, object]:
+    """Every outcome has the same keys, so that SQLAlchemy updates a batch with one statement."""
+    columns = {column.key: getattr(state, column.key) for column in MatchingState.__table__.columns}
+    columns["is_check_queued"] = False
     if outcome == ScoringOutcome.FAILED:
-        return
+        return columns
+
+    today = get_warsaw_date(now)
+    checked_after_revision = state.matched_revision
+    if state.checked_on == today:
+        checked_after_revision = min(checked_after_revision, state.checked_after_revision)
+    columns["checked_on"] = today
+    columns["checked_after_revision"] = checked_after_revision
+    columns["checked_tender_count"] = open_tenders.count_tenders_after(checked_after_revision)
     if state.matched_revision == 0:
-        state.is_recheck_offered = False
-    if state.checked_on != today or state.matched_revision < state.checked_after_revision:
-        state.checked_on = today
-        state.checked_after_revision = state.matched_revision
-    state.checked_tender_count = open_tenders.count_tenders_after(state.checked_after_revision)
+        columns["is_recheck_offered"] = False
     if outcome == ScoringOutcome.COMPLETE:
-        state.matched_revision = open_tenders.latest_revision
+        columns["matched_revision"] = open_tenders.latest_revision
+    return columns
