@@ -3,14 +3,16 @@
 import asyncio
 from collections.abc import Sequence
 
-from namiar.ai.client import ProfileSuggestion, TenderScore
-from namiar.cpv.search import find_codes_by_label
+from namiar.ai.client import REASON_MAX_LENGTH, ProfileSuggestion, TenderScore
 from namiar.explanations.rules.builder import build_explanation
 from namiar.explanations.schemas import TenderExplanation
 from namiar.language import Language
-from namiar.relevance.candidates import Candidate, MatchingProfile
+from namiar.relevance.candidates import MATCH_MIN_SCORE, Candidate, MatchingProfile
+from namiar.relevance.reasons import ReasonWriter
+from namiar.relevance.suggestions import build_suggestion
 from namiar.relevance.tender_index import TenderIndex
 from namiar.tenders.facts import TenderFacts
+from namiar.text import truncate_text
 
 
 class LexicalAiClient:
@@ -21,18 +23,29 @@ class LexicalAiClient:
     async def score_tenders(
         self, *, profile: MatchingProfile, candidates: Sequence[Candidate]
     ) -> list[TenderScore]:
-        is_polish = profile.language == Language.POLISH
-        reason = "Pasuje do Twojego profilu." if is_polish else "Fits your profile."
-        return [
-            TenderScore(candidate.tender.id, candidate.lexical_score, reason)
-            for candidate in candidates
-        ]
+        """Return the candidates that are matches, with the score that the index gave them."""
+        return await asyncio.to_thread(_describe_matches, profile, candidates)
 
     async def suggest_profile(
         self, *, sentence: str, tender_index: TenderIndex
     ) -> ProfileSuggestion:
-        codes = await asyncio.to_thread(find_codes_by_label, sentence)
-        return ProfileSuggestion(keywords=[], cpv_codes=codes[:5])
+        proposal = await asyncio.to_thread(build_suggestion, sentence, tender_index)
+        return ProfileSuggestion(keywords=proposal.keywords, cpv_codes=proposal.cpv_codes)
 
     async def explain_tender(self, *, tender: TenderFacts, language: Language) -> TenderExplanation:
         return build_explanation(tender=tender, language=language)
+
+
+def _describe_matches(
+    profile: MatchingProfile, candidates: Sequence[Candidate]
+) -> list[TenderScore]:
+    writer = ReasonWriter(profile)
+    return [
+        TenderScore(
+            candidate.tender.id,
+            candidate.lexical_score,
+            truncate_text(writer.write_reason(candidate), REASON_MAX_LENGTH),
+        )
+        for candidate in candidates
+        if candidate.lexical_score >= MATCH_MIN_SCORE
+    ]

@@ -7,7 +7,7 @@ import Stemmer
 
 from namiar.text import fold_text
 
-_STEM_CACHE_SIZE = 200_000
+_STEM_CACHE_SIZE = 30_000
 _WORD = re.compile(r"[^\W_]+")
 
 # The Snowball stemmer for Polish needs diacritics, and users often type without them.

@@ -1,0 +1,102 @@
+"""The topics and terms of `data/glossary.toml`, and their look-up in a text."""
+
+from collections import Counter, defaultdict
+from dataclasses import dataclass, field
+from typing import NamedTuple
+
+from namiar.language import Language
+from namiar.relevance.words import WORD_LISTS, Activity, ParsedText, read_data_file
+
+# "sieci wodociągowe i kanalizacyjne" contains the term "sieć kanalizacyjna".
+_TERM_MAX_GAP = 1
+
+
+@dataclass(frozen=True, eq=False)
+class Topic:
+    """`index` is the topic's position in the file."""
+
+    index: int
+    name: str
+    activities: frozenset[Activity]
+    cpv_codes: tuple[str, ...]
+    keywords: tuple[str, ...]
+
+
+@dataclass(frozen=True, eq=False)
+class Term:
+    """`keywords` holds the term's Polish dictionary form in each topic that it indicates."""
+
+    stems: frozenset[str]
+    keywords: dict[Topic, str] = field(default_factory=dict)
+    context_topics: list[Topic] = field(default_factory=list)
+
+
+class TermMatch(NamedTuple):
+    term: Term
+    positions: set[int]
+    is_subject: bool
+
+
+def _read_terms(language: Language) -> list[Term]:
+    terms: dict[frozenset[str], Term] = {}
+
+    def get_term(wording: str) -> Term:
+        stems = frozenset(WORD_LISTS[language].stem_text(wording))
+        return terms.setdefault(stems, Term(stems))
+
+    for topic in TOPICS:
+        section = _SECTIONS[topic.name]
+        for entry in section["terms"]:
+            keyword_wordings = [entry["keyword"]] if language == Language.POLISH else []
+            for wording in keyword_wordings + entry.get(language, []):
+                get_term(wording).keywords.setdefault(topic, entry["keyword"])
+        for wording in section.get("context", {}).get(language, []):
+            get_term(wording).context_topics.append(topic)
+    return list(terms.values())
+
+
+def _group_by_rarest_stem(terms: list[Term]) -> dict[str, list[Term]]:
+    stem_counts = Counter(stem for term in terms for stem in term.stems)
+    groups = defaultdict(list)
+    for term in terms:
+        groups[min(sorted(term.stems), key=stem_counts.__getitem__)].append(term)
+    return dict(groups)
+
+
+_SECTIONS = read_data_file("glossary.toml")
+TOPICS = [
+    Topic(
+        index=index,
+        name=name,
+        activities=frozenset(map(Activity, section["activities"])),
+        cpv_codes=tuple(section["cpv_codes"]),
+        keywords=tuple(entry["keyword"] for entry in section["terms"]),
+    )
+    for index, (name, section) in enumerate(_SECTIONS.items())
+]
+TERMS = {language: _read_terms(language) for language in Language}
+_TERMS_BY_STEM = {language: _group_by_rarest_stem(terms) for language, terms in TERMS.items()}
+
+
+def find_terms(text: ParsedText, language: Language) -> list[TermMatch]:
+    """Return the terms in `text`, except those that are part of a longer term."""
+    terms_by_stem = _TERMS_BY_STEM[language]
+    matches = [
+        TermMatch(term, positions, not text.subject_positions.isdisjoint(positions))
+        for position, stem in text.stems.items()
+        for term in terms_by_stem.get(stem, ())
+        if (positions := _locate_term(term, text, position))
+    ]
+    phrases = [match.positions for match in matches if len(match.positions) > 1]
+    return [match for match in matches if not any(match.positions < phrase for phrase in phrases)]
+
+
+def _locate_term(term: Term, text: ParsedText, anchor_position: int) -> set[int]:
+    """Return the positions of `term`'s words around `anchor_position`; empty if one is missing."""
+    if len(term.stems) == 1:
+        return {anchor_position}
+    radius = len(term.stems) - 1 + _TERM_MAX_GAP
+    window = range(anchor_position - radius, anchor_position + radius + 1)
+    if not term.stems.issubset(map(text.stems.get, window)):
+        return set()
+    return {position for position in window if text.stems.get(position) in term.stems}
