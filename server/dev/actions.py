@@ -31,6 +31,7 @@ from namiar.tenders.models import ChangeKind, Tender, TenderChange
 from namiar.workspace.models import WorkspaceRow
 
 SUBSCRIPTION_PERIOD = timedelta(days=30)
+WINNER_NAME = "Przedsiębiorstwo Wielobranżowe Azymut sp. z o.o."
 
 SortKey = SQLColumnExpression[Any]
 
@@ -76,7 +77,7 @@ async def publish_results(
         ResultDraft(
             contract=_draft_stored_tender(tender),
             lots=[
-                ResultLotDraft(number=index + 1, outcome=outcome)
+                ResultLotDraft(number=index + 1, outcome=outcome, winner_name=WINNER_NAME)
                 for index in range(tender.lot_count or 1)
             ],
         )

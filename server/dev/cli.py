@@ -103,7 +103,9 @@ def publish_notices(control_port: ControlPort = DEFAULT_CONTROL_PORT) -> None:
 @app.command()
 def move_deadline(
     tender: TenderNumber = None,
-    working_days: Annotated[int, typer.Option(help="A negative count moves it earlier.")] = 5,
+    working_days: Annotated[
+        int, typer.Option(min=-100, max=100, help="A negative count moves it earlier.")
+    ] = 5,
     control_port: ControlPort = DEFAULT_CONTROL_PORT,
 ) -> None:
     """Publish and import a correction that moves an offer deadline."""

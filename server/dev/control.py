@@ -6,7 +6,7 @@ Each route returns the lines that its command prints.
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, FastAPI, Request
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator
 
 from dev import actions
 from dev.environment import DevEnvironment
@@ -51,7 +51,7 @@ class TenderSelection(ApiModel):
 
 
 class DeadlineMove(TenderSelection):
-    working_day_count: int = Field(ge=-100, le=100)
+    working_day_count: int
 
 
 class ResultPublication(TenderSelection):

@@ -11,6 +11,7 @@ from sqlalchemy import make_url
 
 from namiar.database import CONNECT_TIMEOUT_SECONDS
 from namiar.migrations import upgrade_database
+from namiar.settings import SettingsError
 
 DEFAULT_DATABASE_URL = "postgresql://namiar:namiar@localhost:5432/namiar_dev"
 
@@ -49,7 +50,7 @@ def create_temporary_database(name_prefix: str) -> Iterator[str]:
 def _get_database_name(database_url: str) -> str:
     name = make_url(database_url).database
     if not name:
-        raise ValueError("DATABASE_URL has no database name")
+        raise SettingsError("DATABASE_URL: has no database name")
     return name
 
 

@@ -17,7 +17,7 @@ BODY_DATE_FORMATS = {
 }
 # A date that precedes the publication by more than this is a citation, such as that of an act.
 MAX_SHIFTED_DATE_AGE = timedelta(days=180)
-BZP_NUMBER = re.compile(r"\d{4}/BZP \d{8}")
+PROCEDURE_REFERENCE = re.compile(r"\d{4}/BZP \d{8}|ocds-[0-9a-f-]+")
 ONE_WEEK = timedelta(weeks=1)
 
 
@@ -66,7 +66,7 @@ def _get_procedure_offset(records: list[NoticeRecord], today: date) -> timedelta
 
 def _unlink_result(record: NoticeRecord) -> NoticeRecord:
     """Remove the references with which a result would close its reopened tender."""
-    return record | {"tenderId": None, "htmlBody": BZP_NUMBER.sub("", record["htmlBody"])}
+    return record | {"tenderId": None, "htmlBody": PROCEDURE_REFERENCE.sub("", record["htmlBody"])}
 
 
 def _shift_record(record: NoticeRecord, offset: timedelta) -> NoticeRecord:

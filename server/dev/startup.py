@@ -5,6 +5,8 @@ import socket
 from collections.abc import Iterator
 from contextlib import contextmanager
 
+from sqlalchemy import make_url
+
 from dev.control import BULLETIN_PATH, create_control_app
 from dev.databases import create_database_if_missing, create_temporary_database, get_database_url
 from dev.environment import DevEnvironment, open_environment
@@ -76,6 +78,7 @@ def _print_summary(environment: DevEnvironment, *, api_url: str, control_url: st
     lines = [
         f"Namiar API:  {api_url}",
         f"Control API: {control_url}",
+        f"Database:    {make_url(environment.settings.database_url).database}",
         f"Bulletin:    {environment.settings.bulletin_url}",
     ]
     for account in SEED_ACCOUNTS:

@@ -75,11 +75,11 @@ def draft_scheduled_notices(today: date) -> Iterator[AnyDraft]:
 
 
 def draft_unscheduled_contracts() -> list[ContractDraft]:
-    """Return two randomly selected samples of each trade as new procedures, published now."""
+    """Return a random third of each trade's samples as new procedures, published now."""
     return [
         _draft_procedure(sample, trade.terms, generate_bzp_number(), get_current_time())
         for trade in TRADES_BY_NAME.values()
-        for sample in Random().sample(trade.tenders, 2)
+        for sample in Random().sample(trade.tenders, len(trade.tenders) // 3)
     ]
 
 
