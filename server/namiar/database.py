@@ -8,7 +8,7 @@ from enum import StrEnum
 from typing import Any, ClassVar
 
 from pydantic import TypeAdapter
-from sqlalchemy import URL, DateTime, Dialect, Enum, MetaData, Numeric, Text, make_url
+from sqlalchemy import URL, DateTime, Dialect, Enum, MetaData, Numeric, Text, exc, make_url
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
@@ -19,6 +19,17 @@ from namiar.settings import Settings
 SessionFactory = async_sessionmaker[AsyncSession]
 
 CONNECT_TIMEOUT_SECONDS = 5
+CONNECTION_PARAMETERS: dict[str, Any] = {
+    "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+    "options": "-c timezone=UTC",
+    # TCP keepalives detect within a minute a server that vanished without closing its sockets.
+    "keepalives_idle": 30,
+    "keepalives_interval": 10,
+    "keepalives_count": 3,
+}
+
+# What SQLAlchemy raises for a lost or refused connection, and for an exhausted pool.
+DATABASE_UNAVAILABLE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 
 
 def get_driver_url(database_url: str) -> URL:
@@ -34,7 +45,10 @@ async def open_database(settings: Settings) -> AsyncIterator[SessionFactory]:
         pool_pre_ping=True,
         # Statement parameters include notes and hashes, and exception messages are logged.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        # A task cancelled during the first connection's hstore lookup gets a `ProgrammingError`
+        # instead of its `CancelledError`.
+        use_native_hstore=False,
+        connect_args=CONNECTION_PARAMETERS,
     )
     try:
         yield async_sessionmaker(engine, expire_on_commit=False)

@@ -14,6 +14,7 @@ from namiar.services import Services
 from namiar.settings import Settings
 from tests.factories import create_authorization_headers, create_user
 from tests.fakes import EmptyBulletinClient, FakeAiClient
+from tests.servers import serve_app
 
 hypothesis.settings.register_profile(
     "seeded",
@@ -124,3 +125,10 @@ async def client(app, session, user, settings):
         headers=await create_authorization_headers(session, user, settings),
     ) as client:
         yield client
+
+
+@pytest.fixture
+async def base_url(app):
+    """The address at which Uvicorn serves `app`."""
+    async with serve_app(app) as url:
+        yield url

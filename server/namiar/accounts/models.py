@@ -8,6 +8,8 @@ from namiar.clock import get_current_time
 from namiar.database import Base
 from namiar.language import Language
 
+MAGIC_LINK_LIFETIME_MINUTES = 15
+
 
 class User(Base):
     __tablename__ = "users"

@@ -10,8 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from namiar.events.schemas import EventType
 
 EVENT_CHANNEL = "live_events"
+REVOCATION_CHANNEL = "revoked_sessions"
 # A NOTIFY payload holds at most 8,000 bytes.
-USERS_PER_NOTIFICATION = 150
+IDS_PER_NOTIFICATION = 150
 
 
 class EventNotification(BaseModel):
@@ -21,19 +22,39 @@ class EventNotification(BaseModel):
     user_ids: Sequence[UUID] | None
 
 
+class RevocationNotification(BaseModel):
+    user_id: UUID
+    session_ids: Sequence[UUID]
+
+
 async def publish_event(
     session: AsyncSession, *, event_type: EventType, user_ids: Sequence[UUID]
 ) -> None:
     """Send an event to the accounts `user_ids` when `session` commits."""
-    for start in range(0, len(user_ids), USERS_PER_NOTIFICATION):
-        recipients = user_ids[start : start + USERS_PER_NOTIFICATION]
-        await _send_notification(session, EventNotification(type=event_type, user_ids=recipients))
+    for batch in _split_ids(user_ids):
+        notification = EventNotification(type=event_type, user_ids=batch)
+        await _send_notification(session, EVENT_CHANNEL, notification)
 
 
 async def broadcast_event(session: AsyncSession, *, event_type: EventType) -> None:
     """Send an event to every account when `session` commits."""
-    await _send_notification(session, EventNotification(type=event_type, user_ids=None))
+    notification = EventNotification(type=event_type, user_ids=None)
+    await _send_notification(session, EVENT_CHANNEL, notification)
 
 
-async def _send_notification(session: AsyncSession, notification: EventNotification) -> None:
-    await session.execute(select(func.pg_notify(EVENT_CHANNEL, notification.model_dump_json())))
+async def publish_revocation(
+    session: AsyncSession, *, user_id: UUID, session_ids: Sequence[UUID]
+) -> None:
+    """Close the WebSockets of `session_ids` when `session` commits."""
+    for batch in _split_ids(session_ids):
+        notification = RevocationNotification(user_id=user_id, session_ids=batch)
+        await _send_notification(session, REVOCATION_CHANNEL, notification)
+
+
+def _split_ids(ids: Sequence[UUID]) -> list[Sequence[UUID]]:
+    starts = range(0, len(ids), IDS_PER_NOTIFICATION)
+    return [ids[start : start + IDS_PER_NOTIFICATION] for start in starts]
+
+
+async def _send_notification(session: AsyncSession, channel: str, payload: BaseModel) -> None:
+    await session.execute(select(func.pg_notify(channel, payload.model_dump_json())))
