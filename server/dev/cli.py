@@ -22,6 +22,7 @@ from dev.stand_ins.bulletin import BulletinStandIn
 from dev.startup import run_dev_server
 from namiar.bulletin.notices import LotOutcome
 from namiar.bulletin.records import NoticeRecord
+from namiar.database_check import describe_connection_error
 from namiar.logging_config import configure_logging
 from namiar.plans.interfaces import PlanName
 from namiar.settings import SettingsError
@@ -79,8 +80,7 @@ def start_server(
     except SettingsError as error:
         raise SystemExit(str(error)) from None
     except psycopg.Error as error:
-        reason = str(error).splitlines()[0]
-        raise SystemExit(f"Cannot use the database at DATABASE_URL: {reason}") from None
+        raise SystemExit(describe_connection_error(error)) from None
 
 
 @app.command()
