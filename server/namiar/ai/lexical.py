@@ -33,7 +33,7 @@ class LexicalAiClient:
         return ProfileSuggestion(keywords=proposal.keywords, cpv_codes=proposal.cpv_codes)
 
     async def explain_tender(self, *, tender: TenderFacts, language: Language) -> TenderExplanation:
-        return build_explanation(tender=tender, language=language)
+        return await asyncio.to_thread(build_explanation, tender=tender, language=language)
 
 
 def _describe_matches(

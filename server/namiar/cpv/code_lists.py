@@ -12,7 +12,7 @@ _TYPED_CODE = re.compile(
     r"""
     (?<!\d)
     (?P<digits> \d\d(?:\.\d{1,3}){2,} | \d\d(?:\ \d\d){3} | \d\d(?:\ \d{3}){2} | \d{4,} )
-    (?: [\ \t]* [-\u2010-\u2015\u2212] [\ \t]* (?P<check_digit>\d{1,3}) )?
+    (?: [\ \t]* [-\u2010-\u2015\u2212] [\ \t]* (?P<check_digit>\d{1,3}) (?!\.\d) )?
     (?!\d)
     """,
     re.VERBOSE | re.ASCII,

@@ -11,7 +11,10 @@ from namiar.relevance.stemming import split_words, stem_english_word, stem_polis
 
 RESULT_MAX_COUNT = 30
 
-_PARTIAL_WORD_SCORE = 0.8
+# A word with the same stem and a longer ending is derived ("drogowy"), not inflected ("drogi").
+_ENDING_MAX_LENGTH = 1
+_DERIVED_WORD_SCORE = 0.8
+_PARTIAL_WORD_SCORE = 0.7
 _LABEL_WORD_PENALTY = 0.03
 _CODE_DIGIT_PENALTY = 0.04
 
@@ -22,7 +25,6 @@ class _LabelIndex:
     def __init__(self, language: Language, stem_word: Callable[[str], str]) -> None:
         self._stem_word = stem_word
         self._categories_by_word: dict[str, list[CpvCategory]] = defaultdict(list)
-        self._categories_by_stem: dict[str, list[CpvCategory]] = defaultdict(list)
         self._penalties: dict[CpvCategory, float] = {}
         for category in CATEGORIES_BY_DIGITS.values():
             words = split_words(category.get_label(language))
@@ -32,8 +34,10 @@ class _LabelIndex:
             )
             for word in words:
                 self._categories_by_word[word].append(category)
-                self._categories_by_stem[stem_word(word)].append(category)
         self._sorted_words = sorted(self._categories_by_word)
+        self._words_by_stem: dict[str, list[str]] = defaultdict(list)
+        for word in self._sorted_words:
+            self._words_by_stem[stem_word(word)].append(word)
 
     def score_categories(self, query_words: set[str]) -> list[tuple[int, float, CpvCategory]]:
         """Return the matched word count and the score of each label with any of `query_words`."""
@@ -49,15 +53,19 @@ class _LabelIndex:
         ]
 
     def _match_word(self, query_word: str) -> dict[CpvCategory, float]:
+        """Return the score of the best matching word of each label."""
         start = bisect_left(self._sorted_words, query_word)
         end = bisect_left(self._sorted_words, query_word + "\uffff")
-        partial_matches = {
-            category: _PARTIAL_WORD_SCORE
-            for word in self._sorted_words[start:end]
+        scores_by_word = dict.fromkeys(self._sorted_words[start:end], _PARTIAL_WORD_SCORE)
+        scores_by_word |= {
+            word: _DERIVED_WORD_SCORE if len(word) - len(query_word) > _ENDING_MAX_LENGTH else 1.0
+            for word in self._words_by_stem.get(self._stem_word(query_word), [])
+        }
+        return {
+            category: scores_by_word[word]
+            for word in sorted(scores_by_word, key=scores_by_word.__getitem__)
             for category in self._categories_by_word[word]
         }
-        whole_matches = self._categories_by_stem.get(self._stem_word(query_word), [])
-        return partial_matches | dict.fromkeys(whole_matches, 1.0)
 
 
 @cache

@@ -6,6 +6,7 @@ from typing import NamedTuple
 
 from namiar.language import Language
 from namiar.relevance.words import WORD_LISTS, Activity, ParsedText, read_data_file
+from namiar.text import fold_text
 
 # "sieci wodociągowe i kanalizacyjne" contains the term "sieć kanalizacyjna".
 _TERM_MAX_GAP = 1
@@ -13,9 +14,6 @@ _TERM_MAX_GAP = 1
 
 @dataclass(frozen=True, eq=False)
 class Topic:
-    """`index` is the topic's position in the file."""
-
-    index: int
     name: str
     activities: frozenset[Activity]
     cpv_codes: tuple[str, ...]
@@ -66,29 +64,44 @@ def _group_by_rarest_stem(terms: list[Term]) -> dict[str, list[Term]]:
 _SECTIONS = read_data_file("glossary.toml")
 TOPICS = [
     Topic(
-        index=index,
         name=name,
         activities=frozenset(map(Activity, section["activities"])),
         cpv_codes=tuple(section["cpv_codes"]),
         keywords=tuple(entry["keyword"] for entry in section["terms"]),
     )
-    for index, (name, section) in enumerate(_SECTIONS.items())
+    for name, section in _SECTIONS.items()
 ]
+KEYWORDS_BY_FOLDED_TEXT = {
+    fold_text(keyword): keyword for topic in TOPICS for keyword in topic.keywords
+}
 TERMS = {language: _read_terms(language) for language in Language}
 _TERMS_BY_STEM = {language: _group_by_rarest_stem(terms) for language, terms in TERMS.items()}
 
 
 def find_terms(text: ParsedText, language: Language) -> list[TermMatch]:
-    """Return the terms in `text`, except those that are part of a longer term."""
+    """Return the terms in `text`, except those whose words belong to another term."""
     terms_by_stem = _TERMS_BY_STEM[language]
+    text_stems = set(text.stems.values())
     matches = [
         TermMatch(term, positions, not text.subject_positions.isdisjoint(positions))
         for position, stem in text.stems.items()
         for term in terms_by_stem.get(stem, ())
-        if (positions := _locate_term(term, text, position))
+        if term.stems <= text_stems and (positions := _locate_term(term, text, position))
     ]
-    phrases = [match.positions for match in matches if len(match.positions) > 1]
-    return [match for match in matches if not any(match.positions < phrase for phrase in phrases)]
+    phrases = [match for match in matches if len(match.positions) > 1]
+    if not phrases:
+        return matches
+    return [match for match in matches if not any(_is_superseded(match, item) for item in phrases)]
+
+
+def _is_superseded(match: TermMatch, phrase: TermMatch) -> bool:
+    if match.positions.isdisjoint(phrase.positions) or match.positions >= phrase.positions:
+        return False
+    # In "budowa oświetlenia ulic", a phrase of another topic interrupts "budowa ulic".
+    span = range(min(match.positions), max(match.positions) + 1)
+    is_interrupted = phrase.positions.issubset(span)
+    has_other_topic = match.term.keywords.keys().isdisjoint(phrase.term.keywords)
+    return match.positions < phrase.positions or (is_interrupted and has_other_topic)
 
 
 def _locate_term(term: Term, text: ParsedText, anchor_position: int) -> set[int]:

@@ -1,52 +1,60 @@
 """Finds the CPV category that a sentence names, for words that the glossary lacks."""
 
-from collections import defaultdict
+import re
 from collections.abc import Collection
 from collections.abc import Set as AbstractSet
-from functools import cache
-from typing import NamedTuple
 
-from namiar.cpv.vocabulary import CATEGORIES_BY_DIGITS, CpvCategory, get_cpv_prefix
+from namiar.cpv.vocabulary import CATEGORIES_BY_DIGITS, CpvCategory
 from namiar.language import Language
 from namiar.relevance.cpv_tree import get_order_type
 from namiar.relevance.words import WORD_LISTS
 from namiar.tenders.facts import OrderType
 
-
-class LabelMatch(NamedTuple):
-    """`coverage` is the share of the label's specific words that the sentence contains."""
-
-    category: CpvCategory
-    coverage: float
-
-
-@cache
-def _group_labels_by_stem(language: Language) -> dict[str, list[tuple[CpvCategory, set[str]]]]:
-    word_lists = WORD_LISTS[language]
-    groups = defaultdict(list)
-    for category in CATEGORIES_BY_DIGITS.values():
-        words = word_lists.split_text(category.get_label(language))
-        stems = {word.stem for word in words if word.is_specific}
-        for stem in stems:
-            groups[stem].append((category, stems))
-    return dict(groups)
+_KEYWORD_MAX_WORD_COUNT = 4
+# Each noun governs the genitive, as the phrase that it replaces does.
+_NOUNS_BY_LABEL_START = {
+    "roboty budowlane w zakresie budowy ": "budowa ",
+    "roboty budowlane w zakresie ": "budowa ",
+    "usługi w zakresie napraw i konserwacji ": "naprawa ",
+    "usługi instalowania ": "montaż ",
+}
 
 
-def find_best_label(
+def _list_specific_stems(label: str, language: Language) -> tuple[str, ...]:
+    return tuple(word.stem for word in WORD_LISTS[language].split_text(label) if word.is_specific)
+
+
+LABEL_STEMS = {
+    language: {
+        category: _list_specific_stems(category.get_label(language), language)
+        for category in CATEGORIES_BY_DIGITS.values()
+    }
+    for language in Language
+}
+
+
+def find_named_category(
     stem: str,
     *,
     sentence_stems: AbstractSet[str],
     order_types: Collection[OrderType],
     language: Language,
-) -> LabelMatch | None:
-    """Return the best covered label with `stem`, and of equally covered ones the most general."""
-    matches = [
-        LabelMatch(category, len(stems & sentence_stems) / len(stems))
-        for category, stems in _group_labels_by_stem(language).get(stem, [])
-        if get_order_type(category.code) in order_types
+) -> CpvCategory | None:
+    """Return the shortest label that has `stem` and no specific word outside `sentence_stems`."""
+    categories = [
+        category
+        for category, stems in LABEL_STEMS[language].items()
+        if stem in stems
+        and set(stems) <= sentence_stems
+        and get_order_type(category.code) in order_types
     ]
-    return max(
-        matches,
-        key=lambda match: (match.coverage, -len(get_cpv_prefix(match.category.code))),
-        default=None,
-    )
+    return min(categories, key=lambda category: len(category.get_label(language)), default=None)
+
+
+def build_label_keywords(category: CpvCategory) -> list[str]:
+    """Return the Polish label as a keyword, or no keyword if the label is too long for one."""
+    keyword = category.polish_label[0].lower() + category.polish_label[1:]
+    for label_start, noun in _NOUNS_BY_LABEL_START.items():
+        keyword = keyword.replace(label_start, noun)
+    keyword = re.split(r"[,;(]", keyword)[0].strip()
+    return [keyword] if len(keyword.split()) <= _KEYWORD_MAX_WORD_COUNT else []

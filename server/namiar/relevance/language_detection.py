@@ -1,12 +1,13 @@
 from namiar.language import Language
 from namiar.relevance.glossary import TERMS
-from namiar.relevance.word_statistics import count_label_stems
+from namiar.relevance.label_matching import LABEL_STEMS
 from namiar.relevance.words import WORD_LISTS
 
+_CERTAIN_SHARE = 0.8
 _KNOWN_STEMS = {
     language: word_lists.generic_stems.union(
         word_lists.activities_by_stem,
-        count_label_stems(language),
+        *LABEL_STEMS[language].values(),
         *(term.stems for term in TERMS[language]),
     )
     for language, word_lists in WORD_LISTS.items()
@@ -15,12 +16,16 @@ _KNOWN_STEMS = {
 
 def detect_language(text: str) -> Language:
     """Return the language that knows more words of `text`; Polish on a tie."""
-    polish_word_count = _count_known_words(text, Language.POLISH)
-    english_word_count = _count_known_words(text, Language.ENGLISH)
-    return Language.ENGLISH if english_word_count > polish_word_count else Language.POLISH
+    polish_share = _get_known_word_share(text, Language.POLISH)
+    if polish_share < _CERTAIN_SHARE and polish_share < _get_known_word_share(
+        text, Language.ENGLISH
+    ):
+        return Language.ENGLISH
+    return Language.POLISH
 
 
-def _count_known_words(text: str, language: Language) -> int:
+def _get_known_word_share(text: str, language: Language) -> float:
     known_stems = _KNOWN_STEMS[language]
     words = WORD_LISTS[language].split_text(text)
-    return len([word for word in words if not word.stem or word.stem in known_stems])
+    known_words = [word for word in words if not word.stem or word.stem in known_stems]
+    return len(known_words) / max(len(words), 1)

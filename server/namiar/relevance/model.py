@@ -3,7 +3,6 @@
 `python -m benchmarks.fit_relevance_weights` fits `data/weights.toml`.
 """
 
-import math
 from collections.abc import Sequence
 from typing import NamedTuple
 
@@ -16,9 +15,8 @@ from namiar.relevance.tender_analysis import TenderVectors
 from namiar.relevance.vector_index import VectorIndex
 from namiar.relevance.words import read_data_file
 
-# Most matches have a probability near 1. Dividing the log-odds spreads their scores.
-_SCORE_TEMPERATURE = 2.2
-_MATCH_SCORE_LOG_ODDS = math.log(MATCH_MIN_SCORE / (100 - MATCH_MIN_SCORE))
+# Most matches have a probability near 1, so the score is linear in the log-odds instead.
+_POINTS_PER_LOG_ODDS = 4
 
 FloatArray = NDArray[np.floating]
 
@@ -63,8 +61,7 @@ class Model(NamedTuple):
         log_odds = self.intercept + sum(
             weight * values for weight, values in zip(self.weights, features, strict=True)
         )
-        scaled_log_odds = np.asarray(log_odds / _SCORE_TEMPERATURE + _MATCH_SCORE_LOG_ODDS)
-        return np.asarray(100 / (1 + np.exp(-scaled_log_odds)), np.int64)
+        return np.asarray(MATCH_MIN_SCORE + _POINTS_PER_LOG_ODDS * log_odds, np.int64).clip(0, 100)
 
 
 _WEIGHTS = read_data_file("weights.toml")

@@ -13,12 +13,11 @@ from scipy.sparse import csr_array
 from namiar.relevance.candidates import KeywordLocation
 from namiar.relevance.vector_index import VectorIndex
 
-# The distinct stems of a keyword, in any order.
+# The distinct stems of a keyword. A text may have them in another order.
 Phrase = tuple[str, ...]
 
 # "remont drogi" occurs in "remont nawierzchni asfaltowej drogi".
 _PHRASE_MAX_GAP = 2
-_NO_POSITIONS = np.empty(0, np.intp)
 
 
 class StemmedText(NamedTuple):
@@ -43,12 +42,14 @@ class PhraseIndex:
         self._ids_by_stem = ids_by_stem
         self._corpus = corpus
         self._tender_count = tender_count
-        self._sorted_positions = np.argsort(corpus.stem_ids)
-        stem_counts = np.bincount(corpus.stem_ids, minlength=len(ids_by_stem))
-        self._stem_offsets = [0, *np.cumsum(stem_counts).tolist()]
+        position_count, row_count = len(corpus.stem_ids), len(ids_by_stem) + 1
+        entries = np.ones(position_count, bool)
+        self._positions_by_stem = csr_array(
+            (entries, (corpus.stem_ids, np.arange(position_count, dtype=np.int32))),
+            shape=(row_count, position_count),
+        )
         has_stem = csr_array(
-            (np.ones(len(corpus.stem_ids), bool), (corpus.stem_ids, corpus.tender_indexes)),
-            shape=(len(ids_by_stem) + 1, tender_count),
+            (entries, (corpus.stem_ids, corpus.tender_indexes)), shape=(row_count, tender_count)
         )
         self._stem_sets = VectorIndex(ids_by_stem, has_stem.astype(np.float32))
 
@@ -86,30 +87,38 @@ class PhraseIndex:
         stem_counts = self._stem_sets.compute_dot_products(
             [dict.fromkeys(phrase, 1.0) for phrase in phrases]
         )
-        lengths = np.array([max(len(phrase), 1) for phrase in phrases], np.float32)
+        lengths = np.array([max(len(phrase), 1) for phrase in phrases], np.int16)
         has_all_stems = stem_counts == lengths[:, np.newaxis]
         locations: NDArray[np.int8] = has_all_stems * np.int8(KeywordLocation.SCATTERED)
 
-        rows = np.flatnonzero(has_all_stems.any(axis=1))
-        position_arrays = [self._find_positions(phrases[row]) for row in rows.tolist()]
-        positions = np.concatenate([_NO_POSITIONS, *position_arrays])
-        rows = rows.repeat([len(position_array) for position_array in position_arrays])
-        cells = rows * self._tender_count + self._corpus.tender_indexes[positions]
-        np.maximum.at(locations.ravel(), cells, self._corpus.locations[positions])
+        for length in np.unique(lengths).tolist():
+            rows = np.flatnonzero((lengths == length) & has_all_stems.any(axis=1))
+            stem_ids = [self._ids_by_stem[stem] for row in rows.tolist() for stem in phrases[row]]
+            phrase_indexes, positions = self._find_occurrences(
+                np.array(stem_ids, np.int32).reshape(-1, length)
+            )
+            cells = (
+                rows[phrase_indexes] * self._tender_count + self._corpus.tender_indexes[positions]
+            )
+            np.maximum.at(locations.ravel(), cells, self._corpus.locations[positions])
         return locations
 
-    def _find_positions(self, phrase: Phrase) -> NDArray[np.intp]:
-        """Return the positions of the rarest stem that have the other stems near them."""
-        stem_ids = [self._ids_by_stem[stem] for stem in phrase]
-        positions = min(map(self._get_positions, stem_ids), key=len)
-        if len(phrase) == 1:
-            return positions
-        corpus = self._corpus
-        radius = len(phrase) - 1 + _PHRASE_MAX_GAP
-        windows = positions + np.arange(-radius, radius + 1)[:, np.newaxis]
-        is_same_text = corpus.text_ids.take(windows, mode="clip") == corpus.text_ids[positions]
-        nearby_stem_ids = np.where(is_same_text, corpus.stem_ids.take(windows, mode="clip"), -1)
-        return positions.compress(np.equal.outer(stem_ids, nearby_stem_ids).any(axis=1).all(axis=0))
+    def _find_occurrences(
+        self, stem_ids: NDArray[np.int32]
+    ) -> tuple[NDArray[np.intp], NDArray[np.intp]]:
+        """Return the row and the position of each occurrence of the phrases in `stem_ids`.
 
-    def _get_positions(self, stem_id: int) -> NDArray[np.intp]:
-        return self._sorted_positions[self._stem_offsets[stem_id] : self._stem_offsets[stem_id + 1]]
+        An occurrence is a position of the row's last stem that has the other stems near it.
+        """
+        *other_columns, last_ids = stem_ids.T
+        rows, positions = self._positions_by_stem[last_ids].nonzero()
+        radius = len(other_columns) + _PHRASE_MAX_GAP
+        for other_ids in other_columns:
+            expected_ids, text_ids = other_ids[rows], self._corpus.text_ids[positions]
+            has_stem = np.zeros(len(positions), bool)
+            for offset in range(-radius, radius + 1):
+                nearby_ids = self._corpus.stem_ids.take(positions + offset, mode="clip")
+                nearby_text_ids = self._corpus.text_ids.take(positions + offset, mode="clip")
+                has_stem |= (nearby_ids == expected_ids) & (nearby_text_ids == text_ids)
+            rows, positions = rows[has_stem], positions[has_stem]
+        return rows, positions

@@ -1,6 +1,6 @@
 """Turns a profile into the phrases and vectors that are looked up in the index."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from functools import lru_cache
 from typing import NamedTuple
 
@@ -24,6 +24,7 @@ from namiar.relevance.topics import (
     build_mentions,
     find_activities,
     get_code_topics,
+    get_descendant_topics,
     select_topics,
 )
 from namiar.relevance.vector_index import SparseVector, merge_vectors, scale_vector
@@ -72,6 +73,10 @@ def build_profile_query(profile: MatchingProfile) -> ProfileQuery:
         [mention for item in evidence for mention in item.mentions],
         {activity for item in evidence for activity in item.activities},
     )
+    if not profile.keywords:
+        # No keyword narrows a general code down, so it stands for every trade within it.
+        for code in _list_decisive_codes(profile):
+            topic_weights |= dict.fromkeys(get_descendant_topics(code), 1.0)
     return ProfileQuery(
         keywords=list(map(build_phrase, profile.keywords)),
         excluded_keywords=list(map(build_phrase, profile.excluded_keywords)),
@@ -129,11 +134,16 @@ def _weigh_order_types(
 
 
 def _weigh_code_prefixes(profile: MatchingProfile) -> SparseVector:
-    """A broad code counts in full only when the profile has nothing more specific."""
-    is_specific_profile = profile.keywords or not all(map(is_broad_code, profile.cpv_codes))
+    decisive_codes = _list_decisive_codes(profile)
     return merge_vectors(
-        scale_vector(get_prefix_similarities(code), _BROAD_CODE_WEIGHT)
-        if is_specific_profile and is_broad_code(code)
-        else get_prefix_similarities(code)
+        get_prefix_similarities(code)
+        if code in decisive_codes
+        else scale_vector(get_prefix_similarities(code), _BROAD_CODE_WEIGHT)
         for code in profile.cpv_codes
     )
+
+
+def _list_decisive_codes(profile: MatchingProfile) -> Sequence[str]:
+    """A broad code, such as 45000000-7, decides only in a profile with nothing more specific."""
+    specific_codes = [code for code in profile.cpv_codes if not is_broad_code(code)]
+    return specific_codes if specific_codes or profile.keywords else profile.cpv_codes

@@ -1,5 +1,6 @@
 """Says in one sentence why a tender fits a profile, with the main point first."""
 
+import re
 from collections.abc import Sequence
 from typing import NamedTuple
 
@@ -7,12 +8,14 @@ from namiar.cpv.vocabulary import get_cpv_label, get_cpv_prefix
 from namiar.language import Language
 from namiar.relevance.candidates import Candidate, KeywordLocation, MatchingProfile
 from namiar.relevance.cpv_tree import GROUP_DIGIT_COUNT
+from namiar.relevance.glossary import KEYWORDS_BY_FOLDED_TEXT
 from namiar.relevance.profile_analysis import build_phrase
 from namiar.tenders.facts import MatchableTender
 
 _NAMED_KEYWORD_MAX_COUNT = 2
 _NAMED_LOT_MAX_COUNT = 3
 _CATEGORY_DIGIT_COUNT = 5
+_FIRST_CHARACTER = re.compile(r"\w")
 
 
 class _Wording(NamedTuple):
@@ -108,7 +111,7 @@ class ReasonWriter:
             additions.append(wording.own_region)
         if additions:
             sentence += wording.addition + self._join_items(additions)
-        return f"{sentence[0].upper()}{sentence[1:]}."
+        return _FIRST_CHARACTER.sub(lambda match: match[0].upper(), sentence, count=1) + "."
 
     def _select_keywords(self, candidate: Candidate, location: int) -> list[str]:
         """Of "meble" and "meble biurowe" at `location`, only the longer keyword is named."""
@@ -136,7 +139,9 @@ class ReasonWriter:
         self, keywords: list[str], location: int, tender: MatchableTender
     ) -> str:
         wording = self._wording
-        text = self._join_items([wording.keyword.format(keyword=keyword) for keyword in keywords])
+        # A keyword that was typed without diacritics is shown with them.
+        spellings = [KEYWORDS_BY_FOLDED_TEXT.get(keyword.lower(), keyword) for keyword in keywords]
+        text = self._join_items([wording.keyword.format(keyword=keyword) for keyword in spellings])
         if location == KeywordLocation.TITLE:
             return wording.in_title.format(keywords=text)
         if location == KeywordLocation.SCOPE:

@@ -4,19 +4,19 @@ The glossary is the first source. A word that it lacks is looked up in the CPV l
 the titles of the open tenders.
 """
 
-import re
 from collections import Counter
 from collections.abc import Iterable, Iterator, Sequence
 from collections.abc import Set as AbstractSet
 from itertools import chain, zip_longest
 from typing import NamedTuple
 
-from namiar.cpv.vocabulary import DIVISION_DIGIT_COUNT, CpvCategory, get_cpv_category
+from namiar.cpv.vocabulary import DIVISION_DIGIT_COUNT, get_cpv_category
+from namiar.input_limits import KEYWORD_MAX_LENGTH
 from namiar.language import Language
-from namiar.relevance.candidates import KeywordLocation, MatchingProfile
+from namiar.relevance.candidates import MATCH_MIN_SCORE, KeywordLocation, MatchingProfile
 from namiar.relevance.cpv_tree import is_broad_code
 from namiar.relevance.glossary import TermMatch, Topic, find_terms
-from namiar.relevance.label_matching import LabelMatch, find_best_label
+from namiar.relevance.label_matching import build_label_keywords, find_named_category
 from namiar.relevance.language_detection import detect_language
 from namiar.relevance.profile_analysis import build_phrase
 from namiar.relevance.tender_index import TenderIndex
@@ -27,12 +27,13 @@ from namiar.tenders.facts import OrderType
 SUGGESTED_KEYWORD_MAX_COUNT = 8
 SUGGESTED_CODE_MAX_COUNT = 6
 
-_TYPICAL_KEYWORD_COUNT = 4
+_MAIN_TOPIC_KEYWORD_COUNT = 4
+_OTHER_TOPIC_KEYWORD_COUNT = 2
 _CERTAIN_TOPIC_MIN_WEIGHT = 0.7
 _UNKNOWN_WORD_MAX_COUNT = 6
-_LABEL_MIN_COVERAGE = 0.5
-_LABEL_KEYWORD_MAX_WORD_COUNT = 4
 _TENDER_CODE_COUNT = 2
+# The object of a verb that has one of these endings is also in its dictionary form.
+_POLISH_PLURAL_ENDINGS = ("e", "i", "y")
 
 _ORDER_TYPES_BY_ACTIVITY = {
     Activity.SUPPLY: {OrderType.SUPPLIES},
@@ -73,11 +74,15 @@ def build_suggestion(sentence: str, tender_index: TenderIndex) -> Proposal:
 def _analyze_sentence(sentence: str) -> _Sentence:
     language = detect_language(sentence)
     text = WORD_LISTS[language].parse_text(sentence)
+    matches = find_terms(text, language)
+    if not any(match.is_subject and match.term.keywords for match in matches):
+        # In "we supply farmers with seed", the trade is in the modifier.
+        matches = [match._replace(is_subject=True) for match in matches]
     return _Sentence(
         language=language,
         words=WORD_LISTS[language].split_text(sentence),
         text=text,
-        matches=find_terms(text, language),
+        matches=matches,
         activities=find_activities(text, language),
     )
 
@@ -86,13 +91,12 @@ def _generate_proposals(sentence: _Sentence, tender_index: TenderIndex) -> Itera
     """Yield what `sentence` names, and then what is typical of its topics."""
     weights = select_topics(build_mentions(sentence.matches), sentence.activities)
     topics = [topic for topic, weight in weights.items() if weight >= _CERTAIN_TOPIC_MIN_WEIGHT]
-    word_proposals = [
-        proposal
-        for word in _list_unexplained_words(sentence, topics)
-        if (proposal := _propose_for_word(word, sentence, topics, tender_index))
-    ]
+    words = _list_unexplained_words(sentence)
+    word_proposals = _propose_from_labels(words, sentence, topics)
     if not topics and not word_proposals:
-        topics = list(weights)
+        word_proposals = _propose_typed_words(words, sentence, tender_index)
+    if not topics and not word_proposals:
+        topics = list(weights) or _list_context_topics(sentence)[:1]
     yield Proposal(
         [
             match.term.keywords[topic]
@@ -104,19 +108,22 @@ def _generate_proposals(sentence: _Sentence, tender_index: TenderIndex) -> Itera
     )
     yield from word_proposals
     yield Proposal(
-        _interleave_lists(topic.keywords[:_TYPICAL_KEYWORD_COUNT] for topic in topics),
+        _interleave_lists(
+            topic.keywords[: _OTHER_TOPIC_KEYWORD_COUNT if index else _MAIN_TOPIC_KEYWORD_COUNT]
+            for index, topic in enumerate(topics)
+        ),
         _interleave_lists(topic.cpv_codes for topic in topics),
     )
 
 
-def _list_unexplained_words(sentence: _Sentence, topics: Sequence[Topic]) -> list[Word]:
-    """Return the specific words of the subject that are in no term of `topics`."""
+def _list_context_topics(sentence: _Sentence) -> list[Topic]:
+    return [topic for match in sentence.matches for topic in match.term.context_topics]
+
+
+def _list_unexplained_words(sentence: _Sentence) -> list[Word]:
+    """Return the specific words of the subject that are in no term of the glossary."""
     positions = sentence.text.subject_positions.difference(
-        *(
-            match.positions
-            for match in sentence.matches
-            if any(topic in topics for topic in [*match.term.keywords, *match.term.context_topics])
-        )
+        *(match.positions for match in sentence.matches)
     )
     stems = {sentence.text.stems[position] for position in positions}
     stems -= WORD_LISTS[sentence.language].customer_stems
@@ -124,58 +131,55 @@ def _list_unexplained_words(sentence: _Sentence, topics: Sequence[Topic]) -> lis
     return list(words.values())[:_UNKNOWN_WORD_MAX_COUNT]
 
 
-def _propose_for_word(
-    word: Word, sentence: _Sentence, topics: Sequence[Topic], tender_index: TenderIndex
-) -> Proposal | None:
-    order_types = {
-        order_type
-        for activity in sentence.activities
-        for order_type in _ORDER_TYPES_BY_ACTIVITY[activity]
-    }
-    label_match = find_best_label(
-        word.stem,
-        sentence_stems=set(sentence.text.stems.values()),
-        order_types=order_types or set(OrderType),
-        language=sentence.language,
-    )
-    if label_match and _is_plausible_label(label_match, topics):
-        return _propose_from_label(label_match.category, word, sentence.language)
-    if not topics and sentence.language == Language.POLISH:
-        return _propose_from_tenders(word, tender_index)
-    return None
-
-
-def _is_plausible_label(label_match: LabelMatch, topics: Sequence[Topic]) -> bool:
-    """With known `topics`, only a label in their divisions that is named in full is plausible."""
-    if not topics:
-        return label_match.coverage >= _LABEL_MIN_COVERAGE
+def _propose_from_labels(
+    words: list[Word], sentence: _Sentence, topics: Sequence[Topic]
+) -> list[Proposal]:
+    """Next to known `topics`, only further goods of their divisions are plausible."""
+    activities = sentence.activities if sentence.activities and not topics else [Activity.SUPPLY]
+    order_types = set().union(*(_ORDER_TYPES_BY_ACTIVITY[activity] for activity in activities))
     divisions = tuple(code[:DIVISION_DIGIT_COUNT] for topic in topics for code in topic.cpv_codes)
-    return label_match.coverage == 1 and label_match.category.code.startswith(divisions)
-
-
-def _propose_from_label(category: CpvCategory, word: Word, language: Language) -> Proposal:
-    """The start of a short label is a keyword in its dictionary form."""
-    name = re.split(r"[,;(]| i | oraz | lub ", category.polish_label)[0].strip()
-    if len(name.split()) <= _LABEL_KEYWORD_MAX_WORD_COUNT:
-        return Proposal([name.lower()], [category.code])
-    return Proposal([word.text] if language == Language.POLISH else [], [category.code])
-
-
-def _propose_from_tenders(word: Word, tender_index: TenderIndex) -> Proposal | None:
-    """Propose `word` as typed, with the usual main codes of the tenders that it is a title of."""
-    [candidates] = tender_index.find_candidates([MatchingProfile(keywords=(word.text,))])
-    tenders = [
-        candidate.tender
-        for candidate in candidates
-        if KeywordLocation.TITLE in candidate.keyword_locations
+    stems = {word.stem for word in words}
+    categories = [
+        find_named_category(
+            word.stem, sentence_stems=stems, order_types=order_types, language=sentence.language
+        )
+        for word in words
     ]
-    if not tenders:
-        return None
-    categories = filter(None, (get_cpv_category(tender.main_cpv_code or "") for tender in tenders))
+    return [
+        Proposal(build_label_keywords(category), [category.code])
+        for category in categories
+        if category and (not topics or category.code.startswith(divisions))
+    ]
+
+
+def _propose_typed_words(
+    words: list[Word], sentence: _Sentence, tender_index: TenderIndex
+) -> list[Proposal]:
+    """Propose the Polish `words` that are in titles of tenders, or are objects of an activity."""
+    if sentence.language != Language.POLISH:
+        return []
+    codes_by_word = {word.text: _find_usual_codes(word.text, tender_index) for word in words}
+    return [
+        Proposal([word], codes)
+        for word, codes in codes_by_word.items()
+        if len(word) <= KEYWORD_MAX_LENGTH
+        and (codes or (sentence.activities and word.endswith(_POLISH_PLURAL_ENDINGS)))
+    ]
+
+
+def _find_usual_codes(word: str, tender_index: TenderIndex) -> list[str]:
+    """Return the most frequent main codes of the tenders that have `word` in their title."""
+    [candidates] = tender_index.find_candidates([MatchingProfile(keywords=(word,))])
+    categories = [
+        get_cpv_category(candidate.tender.main_cpv_code or "")
+        for candidate in candidates
+        if candidate.lexical_score >= MATCH_MIN_SCORE
+        and KeywordLocation.TITLE in candidate.keyword_locations
+    ]
     code_counts = Counter(
-        category.code for category in categories if not is_broad_code(category.code)
+        category.code for category in categories if category and not is_broad_code(category.code)
     )
-    return Proposal([word.text], [code for code, _ in code_counts.most_common(_TENDER_CODE_COUNT)])
+    return [code for code, _ in code_counts.most_common(_TENDER_CODE_COUNT)]
 
 
 def _interleave_lists(lists: Iterable[Sequence[str]]) -> list[str]:

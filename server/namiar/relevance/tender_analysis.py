@@ -24,7 +24,7 @@ from namiar.tenders.facts import MatchableTender, OrderType, Voivodeship
 
 # A scope names its subject first, and goes on to details and legal terms.
 _SCOPE_SUBJECT_LENGTH = 300
-_SCOPE_TOPICS_LENGTH = 1000
+_SCOPE_TOPICS_LENGTH = 700
 _ADDITIONAL_CODE_WEIGHT = 0.6
 
 Value = TypeVar("Value")

@@ -3,11 +3,12 @@
 from collections import defaultdict
 from collections.abc import Collection, Iterable
 from collections.abc import Set as AbstractSet
+from functools import lru_cache
 from typing import NamedTuple
 
 from namiar.cpv.vocabulary import get_cpv_prefix
 from namiar.language import Language
-from namiar.relevance.cpv_tree import list_prefixes
+from namiar.relevance.cpv_tree import CODE_CACHE_SIZE, list_prefixes
 from namiar.relevance.glossary import TOPICS, TermMatch, Topic
 from namiar.relevance.words import WORD_LISTS, Activity, ParsedText
 from namiar.tenders.facts import OrderType
@@ -48,12 +49,20 @@ def _group_topics_by_prefix() -> dict[str, list[Topic]]:
 _TOPICS_BY_PREFIX = _group_topics_by_prefix()
 
 
+@lru_cache(maxsize=CODE_CACHE_SIZE)
 def get_code_topics(code: str) -> list[Topic]:
     """Return the topics that list `code`, or else its nearest listed ancestor."""
     for prefix in reversed(list_prefixes(code)):
         if prefix in _TOPICS_BY_PREFIX:
             return _TOPICS_BY_PREFIX[prefix]
     return []
+
+
+@lru_cache(maxsize=CODE_CACHE_SIZE)
+def get_descendant_topics(code: str) -> list[Topic]:
+    """Return the topics whose most typical code is within `code`."""
+    own_prefix = get_cpv_prefix(code)
+    return [topic for topic in TOPICS if topic.cpv_codes[0].startswith(own_prefix)]
 
 
 def find_activities(text: ParsedText, language: Language) -> set[Activity]:
@@ -79,29 +88,34 @@ def select_topics(mentions: list[Mention], activities: AbstractSet[Activity]) ->
 
     Each mention counts for one topic only: "roads" is about design in "we design roads".
     """
-    if not activities and any(map(_is_service_subject, mentions)):
-        activities = {Activity.SERVICE}
+    # The terms of a service name its activity themselves.
+    activities = {Activity.SERVICE, *(activities or _assume_activities(mentions))}
     weights: dict[Topic, float] = {}
     reference_score = _MIN_REFERENCE_SCORE
     while scores := _score_topics(mentions, activities):
-        topic = max(scores, key=lambda topic: (scores[topic], -topic.index))
-        reference_score = min(max(reference_score, scores[topic]), _MAX_REFERENCE_SCORE)
-        weight = min(scores[topic] / reference_score, 1.0)
+        best_score = max(scores.values())
+        reference_score = min(max(reference_score, best_score), _MAX_REFERENCE_SCORE)
+        weight = min(best_score / reference_score, 1.0)
         if weight < _MIN_TOPIC_WEIGHT:
             break
-        weights[topic] = weight
+        weights |= {topic: weight for topic, score in scores.items() if score == best_score}
+        selected = weights.keys()
         mentions = [
             mention
             for mention in mentions
-            if topic not in mention.topics and topic not in mention.context_topics
+            if selected.isdisjoint(mention.topics) and selected.isdisjoint(mention.context_topics)
         ]
     return weights
 
 
-def _is_service_subject(mention: Mention) -> bool:
-    return mention.weight == SUBJECT_WEIGHT and any(
-        Activity.SERVICE in topic.activities for topic in mention.topics
+def _assume_activities(mentions: list[Mention]) -> AbstractSet[Activity]:
+    """Nobody names only the object of their designs, so `Activity.DESIGN` is never assumed."""
+    names_service = any(
+        mention.weight == SUBJECT_WEIGHT and Activity.SERVICE in topic.activities
+        for mention in mentions
+        for topic in mention.topics
     )
+    return {Activity.SERVICE} if names_service else set(Activity) - {Activity.DESIGN}
 
 
 def _score_topics(mentions: list[Mention], activities: AbstractSet[Activity]) -> dict[Topic, float]:
@@ -114,14 +128,6 @@ def _score_topics(mentions: list[Mention], activities: AbstractSet[Activity]) ->
             if topic in scores:
                 scores[topic] += _CONTEXT_FACTOR * mention.weight
     for topic in scores:
-        if not _fits_activities(topic, activities):
+        if topic.activities.isdisjoint(activities):
             scores[topic] *= _OTHER_ACTIVITY_FACTOR
     return scores
-
-
-def _fits_activities(topic: Topic, activities: AbstractSet[Activity]) -> bool:
-    return (
-        not activities
-        or Activity.SERVICE in topic.activities
-        or not topic.activities.isdisjoint(activities)
-    )

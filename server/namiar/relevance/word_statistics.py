@@ -7,12 +7,13 @@ import math
 from collections import Counter
 from functools import lru_cache
 
-from namiar.cpv.vocabulary import CATEGORIES_BY_DIGITS, get_cpv_label
+from namiar.cpv.vocabulary import get_cpv_label
 from namiar.language import Language
 from namiar.relevance.cpv_tree import CODE_CACHE_SIZE
+from namiar.relevance.label_matching import LABEL_STEMS
 from namiar.relevance.topics import MODIFIER_WEIGHT, SUBJECT_WEIGHT
 from namiar.relevance.vector_index import SparseVector
-from namiar.relevance.words import POLISH_WORDS, WORD_LISTS, ParsedText
+from namiar.relevance.words import POLISH_WORDS, ParsedText
 
 # Words of one family ("elektryk", "elektroinstalacyjny") share the start of their stems.
 _ROOT_LENGTH = 6
@@ -23,17 +24,11 @@ _UNKNOWN_ROOT_SPECIFICITY = 0.6
 _COMMON_ROOT_FACTOR = 0.3
 
 
-def count_label_stems(language: Language) -> Counter[str]:
-    labels = (category.get_label(language) for category in CATEGORIES_BY_DIGITS.values())
-    return Counter(WORD_LISTS[language].stem_text(" ".join(labels)))
-
-
 def _compute_root_specificities() -> dict[str, float]:
     """Return each root's inverse document frequency, scaled to at most 1."""
-    root_counts: Counter[str] = Counter()
-    for stem, count in count_label_stems(Language.POLISH).items():
-        root_counts[stem[:_ROOT_LENGTH]] += count
-    label_count = len(CATEGORIES_BY_DIGITS)
+    stem_lists = LABEL_STEMS[Language.POLISH].values()
+    root_counts = Counter(stem[:_ROOT_LENGTH] for stems in stem_lists for stem in stems)
+    label_count = len(stem_lists)
     max_value = math.log(label_count / _COUNT_SMOOTHING)
     specificities = {
         root: math.log(label_count / (count + _COUNT_SMOOTHING)) / max_value

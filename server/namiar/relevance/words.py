@@ -4,16 +4,18 @@ import re
 import tomllib
 import unicodedata
 from collections.abc import Callable
+from dataclasses import dataclass
 from enum import StrEnum, auto
 from functools import lru_cache
 from importlib.resources import files
+from itertools import chain
 from typing import Any, NamedTuple
 
 from namiar.language import Language
 from namiar.relevance.stemming import split_words, stem_english_word, stem_polish_word
 from namiar.text import fold_text
 
-_WORD_CACHE_SIZE = 100_000
+_CHUNK_CACHE_SIZE = 50_000
 _TOKEN = re.compile(r"[^\W_]+|[:;]")
 _CLAUSE_STARTS = frozenset({":", ";", "we"})
 _CLAUSE_DISTANCE = 10
@@ -29,7 +31,8 @@ class Activity(StrEnum):
     SERVICE = auto()
 
 
-class Word(NamedTuple):
+@dataclass(frozen=True, slots=True)
+class Word:
     """`stem` is empty for a stop word. A word that `is_specific` can name a trade."""
 
     text: str
@@ -37,6 +40,7 @@ class Word(NamedTuple):
     is_specific: bool
     is_preposition: bool
     starts_clause: bool
+    resumes_subject: bool
 
 
 class ParsedText(NamedTuple):
@@ -64,6 +68,7 @@ class WordLists:
             form: noun for verb, noun in verbs.items() for form in _conjugate_polish_verb(verb)
         }
         self._clause_starts = _CLAUSE_STARTS.union(verbs)
+        self._subject_markers = self._clause_starts.union(split_words(section["subject_markers"]))
         self._prepositions = frozenset(split_words(section["prepositions"]))
         self.stop_words = self._prepositions.union(split_words(section["stop_words"]))
         self.activities_by_stem = {
@@ -73,10 +78,11 @@ class WordLists:
         }
         self.generic_stems = self._stem_list(section["generic_words"])
         self.customer_stems = self._stem_list(section["customer_words"])
-        self._get_word = lru_cache(maxsize=_WORD_CACHE_SIZE)(self._analyze_token)
+        # Splitting on whitespace and caching each chunk is faster than a pattern on the whole text.
+        self._get_words = lru_cache(maxsize=_CHUNK_CACHE_SIZE)(self._analyze_chunk)
 
     def split_text(self, text: str) -> list[Word]:
-        return list(map(self._get_word, _TOKEN.findall(unicodedata.normalize("NFC", text).lower())))
+        return list(chain.from_iterable(map(self._get_words, text.split())))
 
     def stem_text(self, text: str) -> list[str]:
         """Return the stems of `text` without its stop words."""
@@ -86,17 +92,22 @@ class WordLists:
         """Stem a sentence or title. The subject of a clause ends at the preposition after it."""
         stems, subject_positions = {}, set()
         position, has_subject, is_subject = 0, False, True
-        for _, stem, is_specific, is_preposition, starts_clause in self.split_text(text):
-            if is_preposition:
+        for word in self.split_text(text):
+            if word.is_preposition:
                 position, is_subject = position + 1, not has_subject
-            elif starts_clause:
-                position, has_subject, is_subject = position + _CLAUSE_DISTANCE, False, True
-            if stem:
-                position, has_subject = position + 1, has_subject or is_specific
-                stems[position] = stem
+            elif word.resumes_subject:
+                position += _CLAUSE_DISTANCE * word.starts_clause
+                has_subject, is_subject = False, True
+            if word.stem:
+                position, has_subject = position + 1, has_subject or word.is_specific
+                stems[position] = word.stem
                 if is_subject:
                     subject_positions.add(position)
         return ParsedText(stems, subject_positions)
+
+    def _analyze_chunk(self, chunk: str) -> tuple[Word, ...]:
+        tokens = _TOKEN.findall(unicodedata.normalize("NFC", chunk).lower())
+        return tuple(map(self._analyze_token, tokens))
 
     def _analyze_token(self, token: str) -> Word:
         word = fold_text(token)
@@ -110,6 +121,7 @@ class WordLists:
             and not is_generic,
             is_preposition=word in self._prepositions,
             starts_clause=word in self._clause_starts,
+            resumes_subject=word in self._subject_markers,
         )
 
     def _get_stem(self, word: str) -> str:

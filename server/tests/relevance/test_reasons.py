@@ -1,0 +1,115 @@
+from dataclasses import replace
+
+import pytest
+
+from namiar.ai.client import REASON_MAX_LENGTH
+from namiar.ai.lexical import LexicalAiClient
+from namiar.cpv.vocabulary import CATEGORIES_BY_DIGITS
+from namiar.language import Language
+from namiar.relevance.candidates import MATCH_MIN_SCORE, Candidate, MatchingProfile
+from tests.relevance.scoring import ROAD_PROFILE, build_food_tender, build_tender, find_candidates
+
+
+async def get_reason(profile, tender):
+    candidates = find_candidates(profile, tender)
+    [score] = await LexicalAiClient().score_tenders(profile=profile, candidates=candidates)
+    return score.reason
+
+
+async def test_reason_starts_with_the_keywords_in_the_title():
+    reason = await get_reason(ROAD_PROFILE, build_tender("Przebudowa drogi z chodnikiem"))
+
+    assert reason == (
+        "Przebudowa drogi i chodnik w tytule zamówienia, do tego kod CPV z Twojego profilu."
+    )
+
+
+async def test_english_reason_quotes_the_polish_keyword():
+    profile = replace(ROAD_PROFILE, language=Language.ENGLISH)
+
+    reason = await get_reason(profile, build_tender("Budowa chodnika", "45233161-5"))
+
+    assert reason == "“Chodnik” in the title, plus a CPV code close to yours."
+
+
+async def test_reason_names_a_keyword_in_the_scope():
+    tender = build_tender("Remont ulicy Polnej", scope="Ułożenie chodników.")
+
+    reason = await get_reason(MatchingProfile(keywords=("chodnik",)), tender)
+
+    assert reason == "Chodnik w opisie zamówienia."
+
+
+@pytest.mark.parametrize(
+    ("lot_titles", "expected_reason"),
+    [
+        (["Nabiał", "Pieczywo"], "Pieczywo w części 2."),
+        (["Pieczywo żytnie", "Nabiał", "Pieczywo pszenne"], "Pieczywo w częściach 1 i 3."),
+        (["Pieczywo"] * 5, "Pieczywo w 5 częściach zamówienia."),
+    ],
+)
+async def test_reason_names_the_fitting_lots(lot_titles, expected_reason):
+    profile = MatchingProfile(keywords=("pieczywo",))
+
+    assert await get_reason(profile, build_food_tender(*lot_titles)) == expected_reason
+
+
+@pytest.mark.parametrize(
+    ("profile_code", "expected_reason"),
+    [
+        ("45233140-2", "Roboty drogowe – kod CPV z Twojego profilu."),
+        ("45233000-9", "Roboty drogowe – kod CPV z Twojej kategorii."),
+        ("45233120-6", "Roboty drogowe – kod CPV zbliżony do Twojego."),
+    ],
+)
+async def test_reason_without_keywords_starts_with_the_label(profile_code, expected_reason):
+    profile = MatchingProfile(cpv_codes=(profile_code,))
+
+    assert await get_reason(profile, build_tender("Remont drogi", "45233140-2")) == expected_reason
+
+
+async def test_reason_does_not_claim_a_keyword_whose_words_are_far_apart():
+    tender = build_tender("Wymiana dachu", "45261210-9", scope="Remont rynien.")
+
+    reason = await get_reason(MatchingProfile(keywords=("remont dachu",)), tender)
+
+    assert reason == "Zakres zbliżony do frazy „remont dachu”."
+
+
+async def test_reason_mentions_a_selected_region():
+    profile = MatchingProfile(keywords=("chodnik",), regions=("PL14",))
+
+    reason = await get_reason(profile, build_tender("Budowa chodnika", voivodeship="PL14"))
+
+    assert reason == "Chodnik w tytule zamówienia, do tego Twój region."
+
+
+async def test_reason_omits_a_keyword_that_a_longer_one_contains():
+    profile = MatchingProfile(keywords=("meble", "meble biurowe"))
+
+    reason = await get_reason(profile, build_tender("Dostawa mebli biurowych", "39130000-2"))
+
+    assert reason == "Meble biurowe w tytule zamówienia."
+
+
+async def test_reason_restores_the_diacritics_of_a_known_keyword():
+    profile = MatchingProfile(keywords=("zwir",))
+
+    reason = await get_reason(profile, build_tender("Dostawa żwiru", "14212120-7"))
+
+    assert reason == "Żwir w tytule zamówienia."
+
+
+async def test_reason_with_the_longest_label_fits_the_limit():
+    category = max(CATEGORIES_BY_DIGITS.values(), key=lambda item: len(item.polish_label))
+    profile = MatchingProfile(cpv_codes=(category.code,), regions=("PL14",))
+
+    reason = await get_reason(profile, build_tender(category.polish_label, category.code))
+
+    assert len(reason) <= REASON_MAX_LENGTH
+
+
+async def test_candidate_below_the_match_score_is_omitted():
+    candidate = Candidate(build_tender("Budowa szpitala"), MATCH_MIN_SCORE - 1)
+
+    assert await LexicalAiClient().score_tenders(profile=ROAD_PROFILE, candidates=[candidate]) == []
