@@ -1,0 +1,23 @@
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+/** Returns `text` in lower case without diacritics. Unicode has no decomposition for `ł`. */
+export function foldText(text: string): string {
+  return collapseWhitespace(text)
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/ł/g, 'l');
+}
+
+/** Returns the first letters of the first two words, or the first two letters of a single word. */
+export function getInitials(name: string): string {
+  const [firstWord = '', secondWord] = name.match(/[\p{L}\p{N}]+/gu) ?? [];
+  const initials = secondWord ? firstWord.charAt(0) + secondWord.charAt(0) : firstWord.slice(0, 2);
+  return initials.toUpperCase();
+}
+
+export function isWebUrl(url: string): boolean {
+  return /^https?:\/\/\S+$/i.test(url);
+}
