@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { Chip, ChipGroup } from '../components/Chip';
+import { DiscardGuard } from '../components/DiscardGuard';
+import { FormField } from '../components/FormField';
+import { OfflineBanner } from '../components/OfflineBanner';
+import { ScrollScreen } from '../components/Screen';
+import { ScreenHeader } from '../components/ScreenHeader';
+import { thresholdSchema } from '../domain/forms';
+import { describeError } from '../i18n/describeError';
+import { formatAmount, formatNumber } from '../i18n/formatNumbers';
+import { useLocale } from '../i18n/useLocale';
+import type { ScreenProps } from '../navigation/routes';
+import { useChangeThreshold, useProfileQuery } from '../queries/profile';
+
+const PRESET_AMOUNTS_PLN = [5000, 10_000, 20_000, 50_000];
+
+export function ThresholdScreen({ navigation }: ScreenProps<'Threshold'>): ReactNode {
+  const locale = useLocale();
+  const { t } = locale;
+  const profile = useProfileQuery().data;
+  const save = useChangeThreshold();
+  const { control, handleSubmit, setValue, formState } = useForm({
+    resolver: zodResolver(thresholdSchema),
+    defaultValues: { amount: profile ? formatNumber(locale, profile.smallFirmThresholdPln) : '' },
+  });
+  const saveThreshold = handleSubmit(({ amount }) =>
+    save.mutate(amount, { onSuccess: () => navigation.goBack() }),
+  );
+
+  return (
+    <ScrollScreen
+      gap="md"
+      header={<ScreenHeader title={t('threshold.title')} />}
+      footer={
+        <Button label={t('common.save')} isLoading={save.isPending} onPress={saveThreshold} />
+      }
+    >
+      <OfflineBanner />
+      <AppText color="textSecondary">{t('threshold.description')}</AppText>
+      <FormField
+        control={control}
+        name="amount"
+        label={t('threshold.inputLabel')}
+        error={save.error && describeError(locale, save.error)}
+        inputMode="decimal"
+        onSubmitEditing={() => saveThreshold()}
+      />
+      <ChipGroup>
+        {PRESET_AMOUNTS_PLN.map((amount) => (
+          <Chip
+            key={amount}
+            label={formatAmount(locale, amount)}
+            onPress={() =>
+              setValue('amount', formatNumber(locale, amount), {
+                shouldDirty: true,
+                shouldValidate: true,
+              })
+            }
+          />
+        ))}
+      </ChipGroup>
+      <DiscardGuard hasUnsavedInput={formState.isDirty && !save.isPending && !save.isSuccess} />
+    </ScrollScreen>
+  );
+}
