@@ -11,6 +11,7 @@ import structlog
 from namiar.database import CONNECTION_PARAMETERS, DATABASE_UNAVAILABLE_ERRORS, SessionFactory
 from namiar.matching.accounts import load_accounts
 from namiar.matching.check_queue import CHECK_CHANNEL, claim_checks
+from namiar.matching.concurrency import raise_if_cancelled
 from namiar.matching.index_cache import OpenTenderIndexCache
 from namiar.matching.matcher import Matcher
 from namiar.services import Services
@@ -74,6 +75,7 @@ class ProfileCheckRunner:
                 logger.warning("database_unavailable", error_type=type(error).__name__)
             except Exception:
                 logger.exception("profile_checks_failed")
+            raise_if_cancelled()
             with suppress(TimeoutError):
                 async with asyncio.timeout(POLL_INTERVAL_SECONDS):
                     await self._check_queued.wait()
@@ -90,4 +92,5 @@ class ProfileCheckRunner:
                         self._check_queued.set()
             except psycopg.Error as error:
                 logger.warning("check_listener_disconnected", error_type=type(error).__name__)
+            raise_if_cancelled()
             await asyncio.sleep(POLL_INTERVAL_SECONDS)

@@ -9,6 +9,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from namiar.clock import WARSAW, get_current_time
 from namiar.jobs.daily import DailyJob
 from namiar.jobs.runs import DAILY_RUN_HOUR
+from namiar.matching.concurrency import raise_if_cancelled
 
 INITIAL_RETRY_DELAY = timedelta(seconds=30)
 MAX_RETRY_DELAY = timedelta(minutes=30)
@@ -37,6 +38,7 @@ async def run_daily_schedule(job: DailyJob) -> None:
                 await job.run_if_due()
                 retry_delay = INITIAL_RETRY_DELAY
             except Exception:
+                raise_if_cancelled()
                 logger.exception("daily_run_failed", retry_in_seconds=retry_delay.total_seconds())
                 retry_at = get_current_time() + retry_delay
                 scheduler.add_job(

@@ -2,21 +2,22 @@
 
 import asyncio
 from bisect import bisect_right
-from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cached_property
 from typing import Self
 
 import structlog
-from sqlalchemy import Text, exists, func, select
+from sqlalchemy import func, select
 
 from namiar.clock import get_current_time
 from namiar.database import SessionFactory
+from namiar.matching.concurrency import raise_if_cancelled
 from namiar.relevance.tender_index import TenderIndex
 from namiar.tenders.facts import MatchableTender
 from namiar.tenders.models import Tender
 
-REFRESH_INTERVAL_SECONDS = 15
+REFRESH_INTERVAL_SECONDS = 10
+ROWS_PER_PARTITION = 100
 
 logger = structlog.get_logger()
 
@@ -32,12 +33,13 @@ class OpenTenders:
     def latest_revision(self) -> int:
         return max(self.revisions_by_id.values(), default=0)
 
-    def get_ids_after(self, revision: int) -> set[str]:
-        return {
+    def select_index_after(self, revision: int) -> TenderIndex:
+        tender_ids = {
             tender_id
             for tender_id, tender_revision in self.revisions_by_id.items()
             if tender_revision > revision
         }
+        return self.index.select_tenders(tender_ids)
 
     def count_tenders_after(self, revision: int) -> int:
         return len(self._sorted_revisions) - bisect_right(self._sorted_revisions, revision)
@@ -87,44 +89,42 @@ class OpenTenderIndexCache:
     async def refresh_index(self) -> None:
         """Rebuild the index if an open tender was imported or changed since its build."""
         async with self._refresh_lock:
-            if await self._is_stale():
-                rows = await self._load_rows()
-                self._cached = await asyncio.to_thread(_build_open_tenders, rows)
+            if await self._find_unindexed_revision() is not None:
+                tenders, revisions_by_id = await self._load_tenders()
+                index = await asyncio.to_thread(TenderIndex, tenders)
+                self._cached = OpenTenders(index, revisions_by_id)
 
     async def _refresh_periodically(self) -> None:
+        """Debounce rebuilds, which take seconds: an import commits its pages one at a time."""
+        previous_revision = None
         while True:
             try:
-                await self.refresh_index()
+                revision = await self._find_unindexed_revision()
+                if revision and (revision == previous_revision or not self._cached.revisions_by_id):
+                    await self.refresh_index()
+                previous_revision = revision
             except Exception:
+                raise_if_cancelled()
                 logger.exception("tender_index_refresh_failed")
             await asyncio.sleep(REFRESH_INTERVAL_SECONDS)
 
-    async def _is_stale(self) -> bool:
-        newer_tender_exists = exists().where(
+    async def _find_unindexed_revision(self) -> int | None:
+        """Return the latest revision of an open tender, if it is newer than the index."""
+        statement = select(func.max(Tender.revision)).where(
             Tender.revision > self._cached.latest_revision, Tender.is_open_at(get_current_time())
         )
         async with self._session_factory() as session:
-            return bool(await session.scalar(select(newer_tender_exists)))
+            return (await session.scalars(statement)).one()
 
-    async def _load_rows(self) -> list[tuple[int, str]]:
-        """Return each open tender's revision and JSON text, which a thread can then parse."""
+    async def _load_tenders(self) -> tuple[list[MatchableTender], dict[str, int]]:
+        """Stream the open tenders in small partitions, which keeps the event loop responsive."""
         columns = [getattr(Tender, name) for name in MatchableTender.model_fields]
-        tenders = (
-            select(Tender.revision, *columns)
-            .where(Tender.is_open_at(get_current_time()))
-            .subquery()
-        )
-        statement = select(tenders.c.revision, func.row_to_json(tenders.table_valued()).cast(Text))
+        statement = select(Tender.revision, *columns).where(Tender.is_open_at(get_current_time()))
+        tenders = []
+        revisions_by_id: dict[str, int] = {}
         async with self._session_factory() as session:
-            result = await session.stream(statement.order_by(tenders.c.id))
-            return [(revision, tender_json) async for revision, tender_json in result]
-
-
-def _build_open_tenders(rows: Sequence[tuple[int, str]]) -> OpenTenders:
-    tenders = []
-    revisions_by_id = {}
-    for revision, tender_json in rows:
-        tender = MatchableTender.model_validate_json(tender_json)
-        tenders.append(tender)
-        revisions_by_id[tender.id] = revision
-    return OpenTenders(TenderIndex(tenders), revisions_by_id)
+            result = await session.stream(statement.execution_options(yield_per=ROWS_PER_PARTITION))
+            async for rows in result.partitions():
+                tenders += [MatchableTender.model_validate(row._asdict()) for row in rows]
+                revisions_by_id |= {row.id: row.revision for row in rows}
+        return tenders, revisions_by_id

@@ -149,5 +149,5 @@ def _hash_inputs(profile: MatchingProfile, candidates: Sequence[Candidate]) -> d
     profile_json = json.dumps([profile.description, profile.language, *map(sorted, term_lists)])
     return {
         tender.id: hashlib.sha256((profile_json + tender.model_dump_json()).encode()).hexdigest()
-        for tender, _ in candidates
+        for tender in (candidate.tender for candidate in candidates)
     }

@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from namiar.accounts.models import User
 from namiar.clock import get_current_time
 from namiar.language import Language
+from namiar.matching.bulk_rows import unnest_rows
 from namiar.matching.models import MatchPush
 from namiar.plans.models import CachedEntitlement
 
@@ -23,15 +24,13 @@ class ClaimedPush(NamedTuple):
 
 async def queue_pushes(session: AsyncSession, *, match_counts: Mapping[UUID, int]) -> None:
     """Add each account's count, which is above zero, to its push."""
-    if not match_counts:
-        return
-    upsert = insert(MatchPush)
+    increments = unnest_rows([MatchPush.user_id, MatchPush.match_count], match_counts.items())
+    upsert = insert(MatchPush).from_select(increments.c.keys(), select(increments))
     await session.execute(
         upsert.on_conflict_do_update(
             index_elements=[MatchPush.user_id],
             set_={"match_count": MatchPush.match_count + upsert.excluded.match_count},
-        ),
-        [{"user_id": user_id, "match_count": count} for user_id, count in match_counts.items()],
+        )
     )
 
 

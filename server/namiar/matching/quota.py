@@ -13,6 +13,7 @@ from namiar.accounts.models import User
 from namiar.clock import get_current_time, get_warsaw_date
 from namiar.events.publisher import publish_event
 from namiar.events.schemas import EventType
+from namiar.matching.bulk_rows import unnest_rows
 from namiar.matching.models import DailyQuota, Match, MatchingState
 from namiar.plans.limits import FREE_DAILY_MATCH_LIMIT
 from namiar.plans.models import CachedEntitlement
@@ -62,15 +63,17 @@ async def reveal_matches_within_limit(
             .execution_options(synchronize_session=False)
         )
     )
-    if revealed_counts:
-        upsert = insert(DailyQuota).values(quota_date=get_warsaw_date(now))
-        await session.execute(
-            upsert.on_conflict_do_update(
-                index_elements=[DailyQuota.user_id, DailyQuota.quota_date],
-                set_={"used": DailyQuota.used + upsert.excluded.used},
-            ),
-            [{"user_id": user_id, "used": count} for user_id, count in revealed_counts.items()],
+    increments = unnest_rows(
+        [DailyQuota.user_id, DailyQuota.quota_date, DailyQuota.used],
+        [(user_id, get_warsaw_date(now), count) for user_id, count in revealed_counts.items()],
+    )
+    upsert = insert(DailyQuota).from_select(increments.c.keys(), select(increments))
+    await session.execute(
+        upsert.on_conflict_do_update(
+            index_elements=[DailyQuota.user_id, DailyQuota.quota_date],
+            set_={"used": DailyQuota.used + upsert.excluded.used},
         )
+    )
     return revealed_counts
 
 

@@ -5,6 +5,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import StrEnum, auto
+from functools import lru_cache
 
 import structlog
 
@@ -17,6 +18,8 @@ from namiar.matching.paid_scoring import PaidScorer
 from namiar.relevance.candidates import MATCH_MIN_SCORE, Candidate
 from namiar.relevance.tender_index import TenderIndex
 from namiar.settings import Settings
+
+CACHED_SELECTION_COUNT = 4
 
 logger = structlog.get_logger()
 
@@ -48,7 +51,8 @@ class BatchScorer:
         open_tenders: OpenTenders,
     ) -> None:
         self._ai_client = ai_client
-        self._open_tenders = open_tenders
+        # Nearly all accounts share a few watermarks, so batches reuse their selections.
+        self._select_index = lru_cache(CACHED_SELECTION_COUNT)(open_tenders.select_index_after)
         self._paid_scorer = None
         if ai_client.scoring_batch_size is not None:
             self._paid_scorer = PaidScorer(
@@ -73,10 +77,7 @@ class BatchScorer:
             accounts_by_revision[account.matched_revision].append(account)
         candidates: dict[MatchingAccount, list[Candidate]] = {}
         for revision, group in accounts_by_revision.items():
-            tender_ids = self._open_tenders.get_ids_after(revision)
-            candidates |= _run_pre_filter(
-                self._open_tenders.index.select_tenders(tender_ids), group
-            )
+            candidates |= _run_pre_filter(self._select_index(revision), group)
         return candidates
 
     async def _score_account(

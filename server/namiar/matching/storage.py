@@ -2,22 +2,35 @@
 
 from collections import Counter
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import date, datetime
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import SmallInteger, Text, Uuid, delete, false, func, literal, select, update
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy import delete, false, literal, select, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from namiar.accounts.models import User
 from namiar.clock import get_current_time, get_warsaw_date
 from namiar.events.publisher import publish_event
 from namiar.events.schemas import EventType
+from namiar.matching.bulk_rows import unnest_rows
 from namiar.matching.index_cache import OpenTenders
 from namiar.matching.models import Match, MatchingState
 from namiar.matching.quota import lock_accounts, reveal_matches_within_limit
 from namiar.matching.scoring import ScoringOutcome, ScoringResult
 from namiar.tenders.models import Tender
+
+
+class _StateColumns(NamedTuple):
+    """The columns of `MatchingState` that depend on a result."""
+
+    user_id: UUID
+    matched_revision: int
+    checked_on: date | None
+    checked_after_revision: int
+    checked_tender_count: int
+    is_recheck_offered: bool
 
 
 async def store_results(
@@ -49,7 +62,7 @@ async def store_results(
         _get_next_state(states[result.account.user_id], result.outcome, open_tenders, now=now)
         for result in results
     ]
-    await session.execute(update(MatchingState), next_states)
+    await _update_states(session, next_states=next_states)
     await publish_event(session, event_type=EventType.MATCHES_CHANGED, user_ids=user_ids)
     return revealed_counts
 
@@ -85,17 +98,13 @@ async def _insert_hidden_matches(
     session: AsyncSession, *, results: Sequence[ScoringResult], now: datetime
 ) -> None:
     """Skip tenders that closed during scoring, and keep existing visible matches unchanged."""
-    user_ids = [result.account.user_id for result in results for _ in result.matches]
-    matches = [match for result in results for match in result.matches]
-    rows = (
-        func.unnest(
-            literal(user_ids, ARRAY(Uuid)),
-            literal([match.tender_id for match in matches], ARRAY(Text)),
-            literal([match.score for match in matches], ARRAY(SmallInteger)),
-            literal([match.reason for match in matches], ARRAY(Text)),
-        )
-        .table_valued("user_id", "tender_id", "score", "reason")
-        .render_derived()
+    rows = unnest_rows(
+        [Match.user_id, Match.tender_id, Match.score, Match.reason],
+        [
+            (result.account.user_id, match.tender_id, match.score, match.reason)
+            for result in results
+            for match in result.matches
+        ],
     )
     new_matches = (
         select(rows, literal(get_warsaw_date(now)).label("matched_on"), false().label("visible"))
@@ -111,10 +120,8 @@ async def _insert_hidden_matches(
 
 def _get_next_state(
     state: MatchingState, outcome: ScoringOutcome, open_tenders: OpenTenders, *, now: datetime
-) -> dict[str, object]:
-    """Every outcome has the same keys, so that SQLAlchemy updates a batch with one statement."""
-    columns = {column.key: getattr(state, column.key) for column in MatchingState.__table__.columns}
-    columns["is_check_queued"] = False
+) -> _StateColumns:
+    columns = _StateColumns._make(getattr(state, name) for name in _StateColumns._fields)
     if outcome == ScoringOutcome.FAILED:
         return columns
 
@@ -122,11 +129,24 @@ def _get_next_state(
     checked_after_revision = state.matched_revision
     if state.checked_on == today:
         checked_after_revision = min(checked_after_revision, state.checked_after_revision)
-    columns["checked_on"] = today
-    columns["checked_after_revision"] = checked_after_revision
-    columns["checked_tender_count"] = open_tenders.count_tenders_after(checked_after_revision)
-    if state.matched_revision == 0:
-        columns["is_recheck_offered"] = False
-    if outcome == ScoringOutcome.COMPLETE:
-        columns["matched_revision"] = open_tenders.latest_revision
-    return columns
+    is_complete = outcome == ScoringOutcome.COMPLETE
+    is_full_check = state.matched_revision == 0
+    return columns._replace(
+        matched_revision=open_tenders.latest_revision if is_complete else state.matched_revision,
+        checked_on=today,
+        checked_after_revision=checked_after_revision,
+        checked_tender_count=open_tenders.count_tenders_after(checked_after_revision),
+        is_recheck_offered=state.is_recheck_offered and not is_full_check,
+    )
+
+
+async def _update_states(session: AsyncSession, *, next_states: Sequence[_StateColumns]) -> None:
+    rows = unnest_rows(
+        [getattr(MatchingState, name) for name in _StateColumns._fields], next_states
+    )
+    await session.execute(
+        update(MatchingState)
+        .where(MatchingState.user_id == rows.c.user_id)
+        .values({**rows.c, "is_check_queued": False})
+        .execution_options(synchronize_session=False)
+    )

@@ -52,7 +52,7 @@ async def count_matching_tenders(
     profile = normalize_criteria(criteria)
     tender_index = await index_cache.get_index()
     [candidates] = await asyncio.to_thread(tender_index.find_candidates, [profile])
-    matching_ids = [tender.id for tender, score in candidates if score >= MATCH_MIN_SCORE]
+    matching_ids = [item.tender.id for item in candidates if item.lexical_score >= MATCH_MIN_SCORE]
     is_matching = Tender.id == any_(literal(matching_ids, ARRAY(Text)))
     rows = await session.execute(
         select(func.count().filter(is_matching), func.count()).where(

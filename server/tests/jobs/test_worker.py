@@ -1,14 +1,17 @@
+import asyncio
 from datetime import UTC, datetime, timedelta
 
+import psycopg
 import pytest
 from sqlalchemy import text
+from sqlalchemy.ext.asyncio import AsyncSession
 from structlog.testing import capture_logs
 
 from namiar.clock import WARSAW
 from namiar.jobs import profile_checks, schedule
 from namiar.jobs.runs import is_run_due
 from tests.database_proxy import open_database_proxy
-from tests.matching.harness import CallBarrier, poll_until
+from tests.matching.harness import TIMEOUT_SECONDS, CallBarrier, poll_until
 from tests.servers import wait_until
 
 
@@ -149,6 +152,28 @@ async def test_check_runs_while_the_daily_run_waits_for_a_slow_model(harness, ai
         await harness.wait_for_check(user)
 
     assert await harness.get_visible_ids(user) == set(tender_ids)
+
+
+async def test_worker_stops_when_a_database_error_replaces_its_cancellation(harness, monkeypatch):
+    waiting_tasks = []
+
+    async def fail_when_cancelled(*_, **__):
+        waiting_tasks.append(asyncio.current_task())
+        try:
+            await asyncio.Event().wait()
+        except asyncio.CancelledError:
+            raise psycopg.OperationalError("the connection is lost") from None
+
+    for method_name in ("scalars", "connection"):
+        monkeypatch.setattr(AsyncSession, method_name, fail_when_cancelled)
+    monkeypatch.setattr(psycopg.AsyncConnection, "connect", fail_when_cancelled)
+    # The index refresh, the daily schedule and the listener run beside the consumers.
+    expected_task_count = profile_checks.CONSUMER_COUNT + 3
+
+    async with asyncio.timeout(TIMEOUT_SECONDS), harness.start_worker():
+        await wait_until(lambda: len(waiting_tasks) == expected_task_count)
+
+    assert all(task.cancelled() for task in waiting_tasks)
 
 
 class TestDatabaseRestart:

@@ -76,7 +76,7 @@ async def test_open_tenders_include_the_latest_import(index_cache, harness):
 
     open_tenders = await index_cache.load_open_tenders()
 
-    assert open_tenders.get_ids_after(0) == set(tender_ids)
+    assert {tender.id for tender in open_tenders.select_index_after(0).tenders} == set(tender_ids)
 
 
 async def test_open_tenders_exclude_those_closed_since_the_build(
@@ -91,4 +91,4 @@ async def test_open_tenders_exclude_those_closed_since_the_build(
 
     open_tenders = await index_cache.load_open_tenders()
 
-    assert open_tenders.get_ids_after(0) == {open_id}
+    assert {tender.id for tender in open_tenders.select_index_after(0).tenders} == {open_id}
