@@ -13,7 +13,7 @@ AMOUNT_PATTERN = (
     r"(?: ?(?P<multiplier>tys|mln|milion)\w*\.?)?"
 )
 # The word boundary excludes `10. Złożenie` and `78-520 Złocieniec`.
-CURRENCY_PATTERN = r"[\s.,–-]{0,4}(?:(?:brutto|netto)\s)?(?:z[łl](?:ot(?:ych|e|y))?|pln)\b"
+CURRENCY_PATTERN = r"[\s.,–-]{0,4}(?:(?:brutto|netto|00/100)\s)?(?:z[łl](?:ot(?:ych|e|y))?|pln)\b"
 
 _NUMBER = re.compile(
     r"""

@@ -1,35 +1,23 @@
 """Reads the bid security (wadium) from the free text of item 6.4.1."""
 
 import re
-from collections.abc import Iterator
 from decimal import Decimal
 from typing import NamedTuple
 
-from namiar.bulletin.parsing.amounts import (
-    AMOUNT_LIMIT,
-    AMOUNT_PATTERN,
-    CURRENCY_PATTERN,
-    convert_amount_match,
+from namiar.bulletin.parsing.amount_mentions import (
+    AmountMention,
+    find_amount_mentions,
+    find_words_only_amount,
+    remove_layout,
 )
 from namiar.bulletin.parsing.lot_labels import LotLabel, find_lot_labels
-from namiar.bulletin.parsing.number_words import parse_number_words
 
-_NUMBER = re.compile(rf"{AMOUNT_PATTERN}(?P<currency>{CURRENCY_PATTERN})?", re.IGNORECASE)
-_INTRODUCTION = r"(?:wysoko[sś]ci|wys\.|kwo(?:cie|t[aęy])|wynosi|warto[sś]ci|wadium|pln)[\s:–-]*"
-_LABEL_MASK = "\x00"
-_AMOUNT_PREFIX = re.compile(rf"(?:{_INTRODUCTION}|{_LABEL_MASK}[ :–-]+)$", re.IGNORECASE)
-# Without a currency, a number that is followed by a word or a bracket counts something else.
-_BARE_AMOUNT_SUFFIX = re.compile(r"[ ,;.–-]*(?:$|\n|\(|\x00)|[,;.]\s| z\b")
-_OTHER_UNIT = re.compile(r"\s?(?:%|proc|eur|€|usd|gr\b|grosz)", re.IGNORECASE)
-_GROSZ_DIGITS = re.compile(r"\d, ?\d\d$")
-_AMOUNT_IN_WORDS = re.compile(
-    r"[\s.,;–-]*(?:brutto|netto)?[\s,(/\[]*(?:s[łl]ownie(?: z[łl]\w*| pln)?[\s:.–-]*)?(.{1,150})",
-    re.IGNORECASE | re.DOTALL,
-)
-_WORDS_ONLY_AMOUNT = re.compile(rf"{_INTRODUCTION}((?:[^\W\d]+ ){{1,8}})z[łl]", re.IGNORECASE)
-_LIST_MARKER = re.compile(r"^\d{1,2}(?:\.\d{1,2})*[.)](?! ?0|\d)", re.MULTILINE)
 _BID_SECURITY_CLAUSE = re.compile(
     r"wadium(?:(?!\.\s+(?-i:[A-ZŁŚŻ])).)*$", re.IGNORECASE | re.DOTALL
+)
+_EXEMPTION = re.compile(
+    r"\b(?:nie (?:jest )?wymag|nie żąda|nie dotyczy|brak\b|bez wadium)[^.,;\n]*|\s0(?:,00)? ?zł",
+    re.IGNORECASE,
 )
 _CONTEXT_LENGTH = 120
 
@@ -41,27 +29,18 @@ class BidSecurity(NamedTuple):
     amounts_by_lot: dict[int, Decimal]
 
 
-class _Mention(NamedTuple):
-    """`amount` is `None` when the digits are malformed or contradict the amount in words."""
-
-    start: int
-    end: int
-    amount: Decimal | None
-
-
 def parse_bid_security(text: str, *, lot_numbers: list[int]) -> BidSecurity:
     """`lot_numbers` is empty for an undivided tender."""
-    text = _LIST_MARKER.sub("", text)
+    text = remove_layout(text)
     labels = find_lot_labels(text, all_lot_numbers=lot_numbers) if lot_numbers else []
-    mentions = list(_find_mentions(_mask_labels(text, labels)))
+    mentions = list(find_amount_mentions(text, labels=labels))
     if not mentions:
-        return BidSecurity(_find_words_only_amount(text), {})
+        return BidSecurity(find_words_only_amount(text), {})
 
-    pairs = _pair_trailing_labels(text, mentions, labels) or _pair_leading_labels(mentions, labels)
-    amounts_by_label: dict[int, Decimal | None] = {}
-    for label, mention in pairs:
-        for lot_number in label.lot_numbers:
-            amounts_by_label.setdefault(lot_number, mention.amount)
+    # Before different amounts, `dla każdej części` only introduces their list.
+    if len({mention.amount for mention in mentions}) > 1:
+        labels = [label for label in labels if label.lot_numbers != lot_numbers]
+    amounts_by_label = _assign_amounts_to_lots(text, mentions, labels)
     if amounts_by_label and amounts_by_label.keys() <= set(lot_numbers):
         return _summarize_lots(amounts_by_label)
 
@@ -74,68 +53,43 @@ def parse_bid_security(text: str, *, lot_numbers: list[int]) -> BidSecurity:
     return BidSecurity(_select_single_amount(text, mentions), {})
 
 
-def _mask_labels(text: str, labels: list[LotLabel]) -> str:
-    """Overwrite `labels` in place, so that `Część 1 500 zł` is not read as 1500."""
-    for start, end, *_ in labels:
-        text = text[:start] + _LABEL_MASK * (end - start) + text[end:]
-    return text
-
-
-def _find_mentions(text: str) -> Iterator[_Mention]:
-    for match in _NUMBER.finditer(text):
-        if match["currency"] or _is_amount_without_currency(match):
-            amount = convert_amount_match(match)
-            if amount != 0:
-                yield _Mention(*match.span(), _verify_against_words(amount, match))
-
-
-def _is_amount_without_currency(match: re.Match[str]) -> bool:
-    text, start, end = match.string, match.start(), match.end()
-    if len(match[0]) < 3 or _OTHER_UNIT.match(text, end) or not convert_amount_match(match):
-        return False
-    if _GROSZ_DIGITS.search(match[0]) and match[0].endswith("00"):
-        return True
-    is_introduced = start == 0 or _AMOUNT_PREFIX.search(text, max(start - 20, 0), start)
-    is_complete = _GROSZ_DIGITS.search(match[0]) or _BARE_AMOUNT_SUFFIX.match(text, end)
-    return bool(is_introduced and is_complete)
-
-
-def _verify_against_words(amount: Decimal | None, match: re.Match[str]) -> Decimal | None:
-    words = _AMOUNT_IN_WORDS.match(match.string, match.end())
-    amount_in_words = _parse_amount_in_words(words[1]) if words else None
-    if amount is None or amount_in_words is None:
-        return amount or amount_in_words
-    return amount if int(amount) == amount_in_words else None
-
-
-def _find_words_only_amount(text: str) -> Decimal | None:
-    amounts = set(map(_parse_amount_in_words, _WORDS_ONLY_AMOUNT.findall(text))) - {None}
-    return amounts.pop() if len(amounts) == 1 else None
-
-
-def _parse_amount_in_words(text: str) -> Decimal | None:
-    number = parse_number_words(text)
-    return Decimal(number) if number and number < AMOUNT_LIMIT else None
+def _assign_amounts_to_lots(
+    text: str, mentions: list[AmountMention], labels: list[LotLabel]
+) -> dict[int, Decimal | None]:
+    """A label of one lot overrides a label of several lots, which can introduce their total."""
+    pairs = _pair_trailing_labels(text, mentions, labels)
+    pairs = pairs or _pair_leading_labels(text, mentions, labels)
+    amounts: dict[int, Decimal | None] = {}
+    for label, mention in sorted(pairs, key=lambda pair: len(pair[0].lot_numbers)):
+        for lot_number in label.lot_numbers:
+            amounts.setdefault(lot_number, mention.amount)
+    return amounts
 
 
 def _pair_leading_labels(
-    mentions: list[_Mention], labels: list[LotLabel]
-) -> list[tuple[LotLabel, _Mention]]:
+    text: str, mentions: list[AmountMention], labels: list[LotLabel]
+) -> list[tuple[LotLabel, AmountMention]]:
     """Pair `Część 1: 500 zł`. A total that precedes the first label stays unpaired."""
-    pairs = []
-    previous_end = 0
+    pairs: list[tuple[LotLabel, AmountMention]] = []
+
+    def rank_label(label: LotLabel) -> tuple[bool, ...]:
+        is_new = all(label.lot_numbers != paired_label.lot_numbers for paired_label, _ in pairs)
+        return len(label.lot_numbers) == 1, is_new, label.is_statutory
+
+    start = 0
     for mention in mentions:
-        candidates = [label for label in labels if previous_end <= label.start < mention.start]
-        if candidates:
-            nearest = max(candidates, key=lambda label: (label.is_statutory, label.start))
-            pairs.append((nearest, mention))
-        previous_end = mention.end
+        for exemption in _EXEMPTION.finditer(text, start, mention.start):
+            start = exemption.end()
+        if candidates := [label for label in labels if start <= label.start < mention.start]:
+            # `max` keeps the first of equal labels. A later one is part of the lot's name.
+            pairs.append((max(candidates, key=rank_label), mention))
+        start = mention.end
     return pairs
 
 
 def _pair_trailing_labels(
-    text: str, mentions: list[_Mention], labels: list[LotLabel]
-) -> list[tuple[LotLabel, _Mention]]:
+    text: str, mentions: list[AmountMention], labels: list[LotLabel]
+) -> list[tuple[LotLabel, AmountMention]]:
     """Pair `500 zł dla części 1`. The result is empty unless every amount has that form."""
     first_line_start = text.rfind("\n", 0, mentions[0].start)
     if any(first_line_start < label.start < mentions[0].start for label in labels):
@@ -158,7 +112,7 @@ def _summarize_lots(amounts_by_lot: dict[int, Decimal | None]) -> BidSecurity:
     return BidSecurity(min(readable.values()) if is_complete else None, readable)
 
 
-def _select_single_amount(text: str, mentions: list[_Mention]) -> Decimal | None:
+def _select_single_amount(text: str, mentions: list[AmountMention]) -> Decimal | None:
     amounts = {mention.amount for mention in mentions}
     if len(amounts) > 1:
         amounts = {

@@ -27,8 +27,8 @@ class Heading:
 
     def get_value(self) -> str:
         """Return the text between the label and the next heading, one paragraph per line."""
-        text = _INVISIBLE_CHARACTERS.sub("", "\n".join(self._iterate_text_nodes()))
-        return "\n".join(filter(None, map(collapse_whitespace, text.splitlines())))
+        lines = "\n".join(self._iterate_text_nodes()).splitlines()
+        return "\n".join(filter(None, map(_normalize_line, filter(None, lines))))
 
     def _iterate_text_nodes(self) -> Iterator[str]:
         yield from map(_get_text_with_tail, self._element)
@@ -87,9 +87,10 @@ class NoticeBody:
 
 
 def parse_notice_body(html: str) -> NoticeBody:
-    # Bytes with a declared encoding, because lxml rejects a string that has an XML declaration.
+    # lxml rejects a string that has an XML declaration. Encoding also drops lone surrogates.
+    content = html.encode(errors="ignore").replace(b"\x00", b"")
     parser = etree.HTMLParser(encoding="utf-8", remove_comments=True, remove_pis=True)
-    root = etree.fromstring(html.encode(), parser)
+    root = etree.fromstring(content, parser)
     if root is None:
         raise NoticeParseError("htmlBody has no elements")
     etree.strip_elements(root, "style", "script", "header", "footer", with_tail=False)
@@ -100,3 +101,10 @@ def _get_text_with_tail(element: etree._Element) -> str:
     # Most elements are a childless `br` or `span`, for which `itertext` is slow.
     text = "\n".join(element.itertext()) if len(element) else element.text
     return f"{text or ''}\n{element.tail or ''}"
+
+
+def _normalize_line(line: str) -> str:
+    # `isprintable` is false for every invisible character and for all whitespace but the space.
+    if line.isprintable() and "  " not in line:
+        return line.strip()
+    return collapse_whitespace(_INVISIBLE_CHARACTERS.sub("", line))

@@ -12,14 +12,15 @@ from namiar.bulletin.records import NoticeRecord
 from namiar.text import collapse_whitespace
 
 _DEADLINE_ITEM = re.compile(r"8\.1\b(?!\.\d)")
-# A passage ends where the opening time or the offer validity starts: their dates look alike.
+# A passage ends where another date starts: the opening time, the offer validity, an old deadline.
 _DEADLINE_PASSAGE = re.compile(
-    r"termin\w* (?:składania|złożenia) (?:(?:i|oraz) otwarcia )?ofert(.*?)(?=otwarci|związan|$)"
+    r"termin\w* (?:składania|złożenia) (?:(?:i|oraz) otwarcia )?ofert(.*?)"
+    r"(?=otwarci|związan|dotychczas|zamiast|poprzedni|termin\w* (?:składania|złożenia)|$)"
 )
 _NEW_VALUE_MARKER = re.compile(
     r"po zmianie|(?:po)?winno być|otrzymuje brzmienie|nowy termin|\bjest:|\bna(?: dzień)?:? (?=\d)"
 )
-_PREVIOUS_VALUE_MARKER = re.compile(r"przed zmianą|było|\bz dnia \d|bez zmian|nie ulega")
+_PREVIOUS_VALUE_MARKER = re.compile(r"przed zmianą|było|\bz(?: dnia)? \d|bez zmian|nie ulega")
 
 
 class _DeadlineChange(NamedTuple):
@@ -45,30 +46,24 @@ def parse_correction_notice(record: NoticeRecord) -> CorrectionNotice:
 
 def _find_deadline_change(body: NoticeBody) -> _DeadlineChange:
     """Read the change of item 8.1, or else the free text of section IV."""
-    changes = [heading.get_value() for heading in body.headings if heading.item_number == "3.4.1"]
-    for text in [*filter(_DEADLINE_ITEM.match, changes), body.get_section_text("IV")]:
-        change = _parse_deadline_change(collapse_whitespace(text).lower())
-        if change.new_deadline_at:
-            return change
-    return _DeadlineChange()
+    for heading in body.headings:
+        if heading.item_number == "3.4.1" and _DEADLINE_ITEM.match(text := heading.get_value()):
+            previous_text, _, new_text = text.partition("Po zmianie")
+            return _DeadlineChange(find_timestamp(previous_text), find_timestamp(new_text))
+    return _parse_free_text(collapse_whitespace(body.get_section_text("IV")).lower())
 
 
-def _parse_deadline_change(text: str) -> _DeadlineChange:
-    passage = " ".join(_DEADLINE_PASSAGE.findall(text))
-    timestamps = [find_timestamp(match[0]) for match in TIMESTAMP.finditer(passage)]
-    markers = [
-        marker
-        for marker in _NEW_VALUE_MARKER.finditer(passage)
-        if TIMESTAMP.search(passage, marker.end())
-    ]
-    if markers:
-        boundary = markers[-1].end()
-        return _DeadlineChange(
-            find_timestamp(passage[:boundary]), find_timestamp(passage[boundary:])
-        )
-    # The marker is outside the passages when each version lists all of its dates together.
-    if len(timestamps) == 2 and _NEW_VALUE_MARKER.search(text):
-        return _DeadlineChange(*timestamps)
-    if len(timestamps) == 1 and not _PREVIOUS_VALUE_MARKER.search(passage):
-        return _DeadlineChange(new_deadline_at=timestamps[0])
+def _parse_free_text(text: str) -> _DeadlineChange:
+    passages = [match for match in _DEADLINE_PASSAGE.finditer(text) if TIMESTAMP.search(match[1])]
+    if not passages:
+        return _DeadlineChange()
+    last_passage = passages[-1][1]
+    *earlier_texts, new_text = _NEW_VALUE_MARKER.split(last_passage)
+    if len(TIMESTAMP.findall(new_text)) != 1 or _PREVIOUS_VALUE_MARKER.search(new_text):
+        return _DeadlineChange()
+    if len(passages) == 1:
+        return _DeadlineChange(find_timestamp(" ".join(earlier_texts)), find_timestamp(new_text))
+    # Each version of the text lists all of its dates, with the marker between the versions.
+    if _NEW_VALUE_MARKER.search(text, passages[0].start(1), passages[-1].end()):
+        return _DeadlineChange(find_timestamp(passages[0][1]), find_timestamp(new_text))
     return _DeadlineChange()

@@ -41,7 +41,7 @@ class RecordFields(ApiModel):
 
     notice_number: Annotated[_Line, Field(pattern=rf"^{BZP_NUMBER.pattern}/[0-9]{{1,3}}$")]
     publication_date: _Timestamp
-    html_body: Annotated[str, StorableText]
+    html_body: str
     object_id: _Line = ""
     tender_id: _Line = ""
     tender_type: _Line = ""

@@ -3,7 +3,7 @@
 import re
 from typing import NamedTuple
 
-from namiar.text import fold_text
+from namiar.bulletin.parsing.amounts import CURRENCY_PATTERN
 
 LOT_NOUN_PATTERN = (
     r"(?:cz[eę][sś][cć]\w{0,4}|cz\.|zada[nń]\w{0,4}|zad\.|pakie[tc]\w{0,3}|modu[łl]\w{0,3}"
@@ -31,11 +31,11 @@ LOT_QUALIFIER_PATTERN = r"(?:\s(?:częściow\w+|zamówienia|postępowania))?\s?(
 # In `Pakiet 1 - 2 057,00 zł` and `Pakiet 3 - 37,50 zł` the dash does not start a range.
 _NEXT_NUMBER = (
     rf"(?:, ?| i | oraz | do | ?[-–] ?)(?:nr )?{LOT_NUMBER_PATTERN}"
-    r"(?! [0-9]{3}|[.,][0-9]{2} ?(?:z|pln|\())"
+    rf"(?! [0-9]{{3}}|[0-9., ]*{CURRENCY_PATTERN})"
 )
 _LABEL = re.compile(
     rf"\b(?P<noun>{LOT_NOUN_PATTERN}){LOT_QUALIFIER_PATTERN}(?:od )?"
-    rf"(?P<numbers>{LOT_NUMBER_PATTERN}(?:{_NEXT_NUMBER})*)"
+    rf"(?P<numbers>{LOT_NUMBER_PATTERN}(?:{_NEXT_NUMBER})*)(?! SI?WZ| specyfikacji)"
     rf"|(?P<leading_number>{_ROMAN}|\b{_ORDINAL}|(?:(?<=dla )|(?<=na ))[0-9]{{1,2}})"
     rf" (?P<trailing_noun>{LOT_NOUN_PATTERN})(?!\w| nr)"
     rf"|\b(?P<every_lot>każd\w+ (?:ze? )?(?:\w+ )?{LOT_NOUN_PATTERN})",
@@ -78,9 +78,9 @@ def _parse_lot_number(text: str) -> int:
     if text.isdigit():
         return int(text)
     for number, stem in enumerate(_ORDINAL_STEMS, start=1):
-        if fold_text(text).startswith(fold_text(stem)):
+        if re.match(stem, text, re.IGNORECASE):
             return number
-    digits = [_ROMAN_DIGITS.get(letter, 0) for letter in text]
+    digits = [_ROMAN_DIGITS[letter] for letter in text]
     next_digits = [*digits[1:], 0]
     return sum(
         -digit if digit < next_digit else digit

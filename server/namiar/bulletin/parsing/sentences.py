@@ -24,7 +24,7 @@ _NO_ABBREVIATION = "".join(rf"(?<!\b(?i:{word})\.)" for word in _ABBREVIATIONS.s
 _SENTENCE_END = re.compile(
     rf"\.(?<!\b[{_UPPERCASE}m]\.)(?<!^[\da-z]\.)(?<![ .]\d\.)(?<!^\d\d\.){_NO_ABBREVIATION}"
     rf" (?!Prawo|Kodeks|Dz\.)(?=(?:\d{{1,2}}[.)] ?)*[{_UPPERCASE}])"
-    r"|; |[,.:] (?=(?:\d{1,2}|[a-z])\) |- )"
+    r"|; |[,.:] (?=(?:\d{1,2}|[a-z])\) |[-•] )|- (?=• )"
 )
 
 

@@ -40,7 +40,7 @@ _CPV_CODE = re.compile(r"\b[0-9]{8}-[0-9]\b")
 # The scheme is matched apart from the host, because it is often mistyped: `https//`, `http/:`.
 _ADDRESS = re.compile(
     r"(?P<scheme>\b[a-z]+[:/]{2,4})?(?<![\w@.-])"
-    r"(?P<location>(?:[a-z0-9ąćęłńóśźż_-]+\.)+[a-z]{2,}(?![\w@-]|\.\w)(?::\d{1,5})?"
+    r"(?P<location>(?:[\w-]+\.)*[\w-]{2,}\.[a-z]{2,}(?![\w@-]|\.\w)(?::[0-9]{1,5})?"
     r"(?:[/?#][^\s<>\"”]*)?)",
     re.IGNORECASE,
 )

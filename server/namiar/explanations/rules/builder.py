@@ -33,12 +33,14 @@ def build_explanation(*, tender: TenderFacts, language: Language) -> TenderExpla
 
 def _collect_findings(notice: Notice) -> list[Finding]:
     """Return the findings in display order: what can exclude a firm precedes what costs money."""
+    condition_findings = _collect_conditions(notice)
     findings = [
         procedure.find_reservation(notice),
         procedure.find_site_visit(notice),
         procedure.find_short_deadline(notice),
         *documents.find_offer_forms(notice),
-        *(_collect_conditions(notice) or [conditions.find_unlisted_conditions(notice)]),
+        *condition_findings,
+        None if condition_findings else conditions.find_unlisted_conditions(notice),
         securities.find_bid_security(notice),
         documents.find_product_documents(notice),
         documents.find_final_product_documents(notice),

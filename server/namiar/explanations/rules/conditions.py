@@ -58,7 +58,7 @@ class _FinancialCondition(NamedTuple):
 _FINANCIAL_CONDITIONS = (
     _FinancialCondition(
         Subject.INSURANCE,
-        r"\bubezpiecz\w+ (?:\S+ ){0,3}?(?:odpowiedzialności cywilnej|OC\b)|\bpolis\w+ OC\b",
+        r"\b(?:ubezpiecz|polis)\w+\)? (?:\S+ ){0,3}?(?:odpowiedzialności cywilnej|OC\b)",
         Text("Polisa OC", "Liability insurance"),
         None,
     ),
@@ -120,7 +120,7 @@ def find_unlisted_conditions(notice: Notice) -> Finding | None:
         r"\bSI?WZ\b|specyfikacj|\bwykaż[eą]\b|\bwykazać|\bwymaga\b",
         ItemNumber.PARTICIPATION_CONDITIONS,
     )
-    if mention is None or mention.has_pattern("wyklucz|oświadczeni|rejestrów zawodowych"):
+    if mention is None or mention.has_pattern("wyklucz|oświadczeni|rejestrów zawod|niezależnie"):
         return None
     text = Text(
         "Sprawdź w SWZ, czy spełniasz warunki udziału.",

@@ -43,9 +43,8 @@ def find_criteria(notice: Notice) -> Finding | None:
             " Dotyczy to pierwszej części; nie wszystkie są oceniane tak samo.",
             " This is for the first lot; not all lots are scored alike.",
         )
-    quotation = NoticeItem(
-        item_number=ItemNumber.CRITERION_NAME.value, text=criteria[-1].name[:QUOTATION_MAX_LENGTH]
-    )
+    quoted_name = truncate_text(criteria[-1].name, QUOTATION_MAX_LENGTH).removesuffix("…")
+    quotation = NoticeItem(item_number=ItemNumber.CRITERION_NAME.value, text=quoted_name)
     return Finding(Subject.CRITERIA, quotation, risk=text)
 
 
@@ -77,8 +76,10 @@ def _describe_criterion(criterion: Criterion) -> Text:
 
 def _get_short_name(criterion: Criterion) -> Text:
     """An uncommon name is quoted in Polish in both languages."""
-    name = remove_list_marker(criterion.name).strip('„”" .:')
+    name = remove_list_marker(criterion.name).strip('„”" .:•')
     for pattern, common_name in _COMMON_NAMES.items():
         if re.search(pattern, name, re.IGNORECASE):
             return common_name
-    return Text("„{name}”", "“{name}”").format(name=truncate_text(name, _NAME_MAX_LENGTH))
+    return Text("„{name}”", "“{name}”").format(
+        name=truncate_text(name.partition(":")[0].strip(), _NAME_MAX_LENGTH)
+    )

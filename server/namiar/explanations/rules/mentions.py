@@ -11,6 +11,7 @@ from namiar.bulletin.parsing.terms import ItemNumber
 from namiar.tenders.facts import NoticeItem, TenderFacts
 
 QUOTATION_MAX_LENGTH = 240
+_QUOTATION_MIN_LENGTH = 60
 _WHOLE_SENTENCE_MAX_LENGTH = 190
 _CLAUSE_END = re.compile(r"(?<=\D), | \(| (?:oraz|wraz z|zgodnie z|w rozumieniu) ")
 # A cut word, with the digits and prepositions before it: `235 000 zł` must not become `235`.
@@ -19,7 +20,8 @@ _PARTIAL_END = re.compile(r"(?: (?:[\d.,]+|\w{1,3}))* \S*$")
 _AMOUNT = re.compile(rf"{AMOUNT_PATTERN}(?: ?\([^)]*\))?{CURRENCY_PATTERN}", re.IGNORECASE)
 _NEGATION = re.compile(
     r"\bnie (?:będzie |jest |są )?(?:wymag|stawia|określa|precyzuje|przewid|żąda|wyznacza|ustala"
-    r"|ustanawia|definiuje|formułuje|dotyczy|z?obowiąz|konieczn|musi|ma obowiązku|wzywa|wezwie)"
+    r"|ustanawia|definiuje|formułuje|dotyczy|z?obowiąz|konieczn|musi|ma obowiązku|wzywa|wezwie"
+    r"|dopuszcza|nakłada|organizuje|zastrzega)"
     r"|\bodstępuje|\bnieobowiązkow|\bniewymagan",
     re.IGNORECASE,
 )
@@ -51,7 +53,8 @@ class Mention:
         """Quote a short sentence whole, and a long one from the match on."""
         text = remove_list_marker(self.sentence)
         if len(text) > _WHOLE_SENTENCE_MAX_LENGTH:
-            text = self.sentence[self.match.start() :]
+            latest_start = self.sentence.rfind(" ", 0, -_QUOTATION_MIN_LENGTH) + 1
+            text = self.sentence[min(self.match.start(), latest_start) :]
         if len(text) > QUOTATION_MAX_LENGTH:
             text = text[:QUOTATION_MAX_LENGTH]
             clause_ends = list(_CLAUSE_END.finditer(text, QUOTATION_MAX_LENGTH // 3))

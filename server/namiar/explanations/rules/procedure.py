@@ -12,11 +12,21 @@ from namiar.tenders.facts import DurationUnit, OrderType, ProcedureType
 _SHORT_DEADLINE_MAX_DAYS = 8
 _SHORT_WORKS_DEADLINE_MAX_DAYS = 14
 
-_SITE_VISIT = r"\bwizj[aąięe]\b(?: lokaln| w terenie)"
-_OPTIONAL_VISIT = r"zalec|wskazane|pożądane|możliwoś|\bmo(?:że|gą)\b|dopuszcza|umożliwi|ewentualn"
+_SITE_VISIT = r"\bwizj[aąięe] (?:lokaln|w terenie)"
+_OPTIONAL_WORDS = (
+    r"\b(?:zalec|wskazane|pożądane|możliwoś|mo(?:że|gą)\b|dopuszcza|umożliwi|chc[eą]|zainteresowan)"
+)
+_OPTIONAL_VISIT = rf"{_OPTIONAL_WORDS}.{{0,120}}{_SITE_VISIT}"
 _MANDATORY_VISIT = (
-    r"(?:\bwymaga|\bmusi|obowiązk|obowiązek|zobligowan|zobowiązan).{0,80}\bwizj"
-    r"|\bwizj.{0,40}(?:obowiązkow|obligatoryjn|wymagan[ae]\b)|\bbez .{0,20}wizj.*odrzuc"
+    rf"\b(?:wymaga|musi|obowiąz[ek]|zobligowan|zobowiązan).{{0,80}}{_SITE_VISIT}"
+    rf"|{_SITE_VISIT}.{{0,40}}(?:obowiązkow|obligatoryjn|wymagan[ae]\b)"
+    rf"|\bbez .{{0,20}}{_SITE_VISIT}.*odrzuc"
+)
+_SITE_VISIT_ITEMS = (
+    ItemNumber.DESCRIPTION,
+    ItemNumber.PARTICIPATION_CONDITIONS,
+    ItemNumber.OTHER_DOCUMENTS,
+    ItemNumber.ADDITIONAL_INFORMATION,
 )
 _NEGOTIATION_RISKS = {
     ProcedureType.BASIC_WITH_OPTIONAL_NEGOTIATION: Text(
@@ -31,29 +41,30 @@ _NEGOTIATION_RISKS = {
 
 
 def find_site_visit(notice: Notice) -> Finding | None:
-    mentions = list(notice.find_mentions(_SITE_VISIT, *ItemNumber))
-    for mention in mentions:
-        is_listed_document = mention.item_number == ItemNumber.OTHER_DOCUMENTS and (
-            not mention.has_pattern(rf"{_OPTIONAL_VISIT}|dotyczy")
-        )
-        if mention.has_pattern(_MANDATORY_VISIT) or is_listed_document:
+    requirements = [
+        *notice.find_mentions(_MANDATORY_VISIT, *_SITE_VISIT_ITEMS),
+        # A confirmation of the visit among the offer's documents implies the visit.
+        *notice.find_mentions(rf"{_SITE_VISIT}(?!.*dotyczy)", ItemNumber.OTHER_DOCUMENTS),
+    ]
+    for requirement in requirements:
+        if not requirement.has_pattern(_OPTIONAL_VISIT):
             return Finding(
                 Subject.SITE_VISIT,
-                mention.build_quotation(),
+                requirement.build_quotation(),
                 prepare=Text("Udział w wizji lokalnej", "Attend the site visit"),
                 risk=Text(
                     "Wizja lokalna jest obowiązkowa. Bez niej oferta może zostać odrzucona.",
                     "The site visit is mandatory. Without it, your offer can be rejected.",
                 ),
             )
-    for mention in mentions:
-        if mention.has_pattern(_OPTIONAL_VISIT):
-            text = Text(
-                "Przed wyceną warto skorzystać z wizji lokalnej.",
-                "A site visit is possible and worth making before you set a price.",
-            )
-            return Finding(Subject.SITE_VISIT, mention.build_quotation(), risk=text)
-    return None
+    mention = notice.find_mention(_OPTIONAL_VISIT, *_SITE_VISIT_ITEMS)
+    if mention is None:
+        return None
+    text = Text(
+        "Przed wyceną warto skorzystać z wizji lokalnej.",
+        "A site visit is possible and worth making before you set a price.",
+    )
+    return Finding(Subject.SITE_VISIT, mention.build_quotation(), risk=text)
 
 
 def find_short_deadline(notice: Notice) -> Finding | None:

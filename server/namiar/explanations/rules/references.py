@@ -36,7 +36,9 @@ _PAST_CONTRACTS = (
     r"(?:\b(?:wykona|zrealizowa)(?:ł|li)\b|(?<=w tym okresie)[ ,–-]+(?=\w))"
     r"(?!.*jest krótszy|wraz z)(?=.{50})"
 )
-_EXPERIENCE = r"\b(?:wykona|zrealizowa)(?:ł|li)\b|\bw (?:okresie|ciągu) ostatnich.*jest krótszy"
+_EXPERIENCE = (
+    r"\b(?:wykona|zrealizowa)(?:ł|li)\b|\bw (?:okresie|ciągu) ostatnich (?!.*(?:przych|obr[oó]t))"
+)
 _CONTRACT_LIST = r"\bwykaz\w* (?:\w+ ){0,3}?(?:robót|usług|dostaw)\b(?! lub robót)"
 _FIRM_SUBJECT = (
     r"jest krótszy|wykonawc\w+ [^,]{0,30},? (?:że|iż) (?:\w+ )?(?:wykona|zrealiz|w okresie)"

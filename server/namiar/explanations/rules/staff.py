@@ -27,8 +27,9 @@ _SPECIALITIES = {
 _LICENCE = (
     r"\b(?:uprawnie[nń]\w* (?:budowlan|do (?:kierowania|projektowania))|specjalnoś[cć]"
     r"|kierownik\w* (?:budowy|robót)|instalacyjnej w zakresie)"
-    r"|(?<=^[-•–] )(?=(?:inżynieryjnej |konstrukcyjno\W+)?\w+ej\b)"
 )
+_SPECIALITY_LIST = r"\bspecjalnoś\w+ ?:$"
+_SPECIALITY_LIST_ITEM = r"^(?:\W|\w\)) (?:inżynieryjnej |konstrukcyjno\W+)?\w+ej\b"
 # What follows these words describes the person's past projects or the law, not the licence.
 _LICENCE_END = re.compile(r"doświadcz|pełnił|kierował|polegając|\bustaw|rozporządz", re.IGNORECASE)
 _LICENCE_MAX_LENGTH = 200
@@ -39,8 +40,8 @@ _ALTERNATIVE_SPECIALITIES = re.compile(
     re.IGNORECASE,
 )
 _PEOPLE = (
-    r"\b(?:dyspon|skieruj|zatrudnia)\w*.{0,100}?\b(?:osob[aąęy]\b|osób|osobami|pracownik|zespoł"
-    r"|kierowc|kierownik|lekarz|personel|kadr)"
+    r"\b(?:(?<!do )dyspon|skieruj|zatrudnia)\w*.{0,100}?\b(?:osob[aąęy]\b|osób|osobami"
+    r"|pracownik|zespoł|kierowc|kierownik|lekarz|personel|kadr)"
 )
 _EQUIPMENT = (
     r"\b(?:dyspon|posiada)\w* (?:\S+ ){0,8}?(?:pojazd|samoch[oó]d|autobus|autokar|sprzęt|kopar"
@@ -49,7 +50,9 @@ _EQUIPMENT = (
 
 
 def find_staff(notice: Notice) -> Finding | None:
-    licences = list(filter(_find_specialities, notice.find_mentions(_LICENCE, _CONDITIONS)))
+    has_speciality_list = notice.find_mention(_SPECIALITY_LIST, _CONDITIONS)
+    pattern = f"{_LICENCE}|{_SPECIALITY_LIST_ITEM}" if has_speciality_list else _LICENCE
+    licences = list(filter(_find_specialities, notice.find_mentions(pattern, _CONDITIONS)))
     if licences:
         text = _describe_licences(notice, licences)
         return Finding(Subject.STAFF, licences[0].build_quotation(), prepare=text)
