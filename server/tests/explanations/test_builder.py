@@ -73,3 +73,13 @@ def test_quotation_is_not_cut_inside_an_amount():
     )
 
     assert "235" not in point.quotation.text
+
+
+def test_quotation_is_cut_after_a_long_run_of_numbers():
+    conditions = "Polisa OC " + "1 " * 60 + "słowo " * 30
+
+    point = get_point(
+        explain_tender(participation_conditions=conditions).prepare, Subject.INSURANCE
+    )
+
+    assert point.quotation.text.endswith("słowo")

@@ -82,6 +82,7 @@ def test_a_persons_experience_is_not_the_firms_references():
             "Kierownik z uprawnieniami drogowymi",
         ),
         ("Skieruje do pracy dwie osoby po kursie.", "Wykaz osób z wymaganymi kwalifikacjami"),
+        ("Dysponuje tłumaczem z doświadczeniem.", "Wykaz osób z wymaganymi kwalifikacjami"),
         ("Budowa sieci:\n- sanitarnej,\n- elektrycznej.", None),
     ],
 )

@@ -18,7 +18,7 @@ _NUMBER = re.compile(rf"{AMOUNT_PATTERN}(?P<currency>{CURRENCY_PATTERN})?", re.I
 _INTRODUCTION = r"(?:wysoko[sś]ci|wys\.|kwo(?:cie|t[aęy])|wynosi|warto[sś]ci|wadium|pln)[\s:–-]*"
 _LABEL_MASK = "\x00"
 _AMOUNT_PREFIX = re.compile(rf"(?:{_INTRODUCTION}|{_LABEL_MASK}[ :–-]+)$", re.IGNORECASE)
-# Without a currency, a number that is followed by a word or a bracket counts something else.
+# Without a currency, a number that is followed by a word counts something else, such as days.
 _BARE_AMOUNT_SUFFIX = re.compile(r"[ ,;.–-]*(?:$|\n|\(|\x00)|[,;.]\s| z\b")
 _OTHER_UNIT = re.compile(r"\s?(?:%|proc|eur|€|usd|gr\b|grosz)", re.IGNORECASE)
 _WHOLE_AMOUNT = re.compile(r"\d{3}, ?00$")

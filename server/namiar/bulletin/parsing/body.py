@@ -27,7 +27,7 @@ class Heading:
 
     def get_value(self) -> str:
         """Return the text between the label and the next heading, one paragraph per line."""
-        lines = "\n".join(self._iterate_text_nodes()).splitlines()
+        lines = map(str.strip, "\n".join(self._iterate_text_nodes()).splitlines())
         return "\n".join(filter(None, map(_normalize_line, filter(None, lines))))
 
     def _iterate_text_nodes(self) -> Iterator[str]:
@@ -106,5 +106,5 @@ def _get_text_with_tail(element: etree._Element) -> str:
 def _normalize_line(line: str) -> str:
     # `isprintable` is false for every invisible character and for all whitespace but the space.
     if line.isprintable() and "  " not in line:
-        return line.strip()
+        return line
     return collapse_whitespace(_INVISIBLE_CHARACTERS.sub("", line))

@@ -33,7 +33,9 @@ _PERMIT_NAMES = {
     r"zezwoleni.{0,80}(?:zbierani|przetwarzani|unieszkodliwiani).*odpad": Text(
         "zezwolenie na gospodarowanie odpadami", "waste management permit"
     ),
-    r"transport\w* drogow|przewoźnika": Text("licencja transportowa", "road transport licence"),
+    r"transport\w* drogow|przewoźnika|licencj.{0,40}przew[oó]z": Text(
+        "licencja transportowa", "road transport licence"
+    ),
     r"ubezpieczeniow": Text("zezwolenie na działalność ubezpieczeniową", "insurer's licence"),
     r"bankow": Text("zezwolenie na działalność bankową", "banking licence"),
     r"operatorów pocztowych": Text(
@@ -117,7 +119,7 @@ def find_financial_conditions(notice: Notice) -> Iterator[Finding]:
 def find_unlisted_conditions(notice: Notice) -> Finding | None:
     """Report conditions that the notice leaves to the tender documents or words unusually."""
     mention = notice.find_mention(
-        r"\bSI?WZ\b|specyfikacj|\bwykaż[eą]\b|\bwykazać|\bwymaga\b",
+        r"\b(?:SI?WZ|specyfikacji|wykaż[eą]|wykazać|wymaga|musi (?:mieć|posiadać|dysponować))\b",
         ItemNumber.PARTICIPATION_CONDITIONS,
     )
     if mention is None or mention.has_pattern("wyklucz|oświadczeni|rejestrów zawod|niezależnie"):

@@ -20,9 +20,13 @@ _COMMON_NAMES = {
     r"doświadczeni": Text("doświadczenie", "experience"),
     r"termin\w* (?:płatności|zapłaty)": Text("termin płatności", "payment term"),
     r"reklamac": Text("czas obsługi reklamacji", "complaint handling time"),
-    r"(?:termin|czas) (?:realizacji )?dostaw": Text("termin dostawy", "delivery time"),
+    r"(?:termin|czas) (?:realizacji )?(?:dostaw|dowozu)": Text("termin dostawy", "delivery time"),
     r"(?:termin|czas)\w* (?:realizacji|wykonania)": Text("termin realizacji", "completion time"),
-    r"czas\w* (?:reakcji|podstawienia|przystąpienia)": Text("czas reakcji", "response time"),
+    r"czas\w* (?:reakcji|podstawienia|przystąpienia|dojazdu|rozpoczęcia)": Text(
+        "czas reakcji", "response time"
+    ),
+    r"(?:termin|czas) (?:usunięcia|naprawy)": Text("czas naprawy", "repair time"),
+    r"(?:termin|czas) wymiany": Text("czas wymiany towaru", "replacement time"),
     r"parametry techniczn": Text("parametry techniczne", "technical parameters"),
     r"^jakość": Text("jakość", "quality"),
     r"\bkar\w* umown": Text("wysokość kar umownych", "contractual penalties"),

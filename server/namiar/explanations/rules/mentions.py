@@ -15,7 +15,7 @@ _QUOTATION_MIN_LENGTH = 60
 _WHOLE_SENTENCE_MAX_LENGTH = 190
 _CLAUSE_END = re.compile(r"(?<=\D), | \(| (?:oraz|wraz z|zgodnie z|w rozumieniu) ")
 # A cut word, with the digits and prepositions before it: `235 000 zł` must not become `235`.
-_PARTIAL_END = re.compile(r"(?: (?:[\d.,]+|\w{1,3}))* \S*$")
+_PARTIAL_END = re.compile(r"(?: (?:[\d.,]+|[^\W\d]{1,3}))* \S*$")
 
 _AMOUNT = re.compile(rf"{AMOUNT_PATTERN}(?: ?\([^)]*\))?{CURRENCY_PATTERN}", re.IGNORECASE)
 _NEGATION = re.compile(

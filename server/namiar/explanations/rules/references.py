@@ -29,7 +29,8 @@ _REQUIRED_CONTRACTS = (
     r"|należycie)|(?<=w tym okresie)|(?<=^[-•–])|(?<=^\w\)))"
     rf"[ :,–-]{{0,4}}{_COUNT}(?: ?\([^)]{{1,25}}\))? (?:\w+[nw](?:e|ą|ej|ych|ego),? ){{0,2}}"
     r"(?:rob[oó]t|usług|dostaw|zamówie|zada[nń]|um[oó]w|kontrakt|inwestycj|dokumentacj"
-    r"|projekt(?!an)|realizacj|opracowa|prac[eę]?\b|(?:prze|roz)?budow[ęy]\b|świadcze|wdroże)"
+    r"|projekt(?!an)|realizacj|opracowa|prac[eę]?\b|(?:prze|roz)?budow[ęy]\b|świadcze|wdroże"
+    r"|obiekt)"
 )
 # The useful part of a condition follows its stock clause on firms with a shorter history.
 _PAST_CONTRACTS = (

@@ -9,7 +9,7 @@ from namiar.explanations.rules.wording import Text, format_amount, format_number
 from namiar.explanations.subjects import Subject
 from namiar.tenders.facts import TenderFacts
 
-_BID_SECURITY_AMOUNT = r"(?:wadium.{0,80}?)?\d[\d .]*(?:,\d\d\b| ?(?:zł|złotych|pln)\b)"
+_BID_SECURITY_AMOUNT = r"(?:wadium.{0,80}?)?\d[\d .]{0,15}(?:,\d\d\b| ?(?:zł|złotych|pln)\b)"
 _BOND_PERCENTAGE = (
     r"\bzabezpieczeni\w+ należytego wykonania.{0,120}?"
     r"(?<![\d,.])(?P<percentage>10|[0-9](?:,[0-9])?) ?%"

@@ -41,7 +41,8 @@ _ALTERNATIVE_SPECIALITIES = re.compile(
 )
 _PEOPLE = (
     r"\b(?:(?<!do )dyspon|skieruj|zatrudnia)\w*.{0,100}?\b(?:osob[aąęy]\b|osób|osobami"
-    r"|pracownik|zespoł|kierowc|kierownik|lekarz|personel|kadr)"
+    r"|pracownik|zespoł|kierowc|kierownik|lekarz|personel|kadr"
+    r"|(?:z|posiadając\w+) (?:\S+ ){0,3}(?:doświadczeni|uprawnieni|kwalifikacj|wykształceni))"
 )
 _EQUIPMENT = (
     r"\b(?:dyspon|posiada)\w* (?:\S+ ){0,8}?(?:pojazd|samoch[oó]d|autobus|autokar|sprzęt|kopar"
