@@ -1,4 +1,3 @@
-
 from benchmarks.api.query_counter import record_queries
 from namiar.awards.models import LotResult
 from namiar.awards.service import MIN_PROCEDURE_COUNT
@@ -75,9 +74,9 @@ async def test_query_count_of_every_read_endpoint_is_constant(app, client, sessi
 async def test_query_count_of_an_edit_batch_is_constant(client, session, user):
     tenders = [await create_tender(session) for _ in range(EDIT_BATCH_MAX_COUNT // 2)]
     edits = []
-    for tender in tenders:
-        await create_match(session, user, tender)
-        edits.append(build_edit(tender, "set_note", note="Notatka"))
+    for index, tender in enumerate(tenders):
+        await create_match(session, user, tender, visible=index % 3 != 1)
+        edits.append(build_edit(tender, "set_stage", stage=None if index % 2 else "preparing"))
         edits.append(build_edit(tender, "add_checklist_item", key="a", text="Kosztorys"))
 
     with record_queries() as single_edit_statements:

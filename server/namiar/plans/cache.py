@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -16,6 +16,11 @@ from namiar.matching.quota import lock_accounts, reveal_hidden_matches
 from namiar.plans.interfaces import FREE_ENTITLEMENT, Entitlement
 from namiar.plans.models import CachedEntitlement
 
+_SELECT_PLANS = select(
+    CachedEntitlement.__table__,
+    CachedEntitlement.is_standard_at(bindparam("current_time")).label("is_standard"),
+).where(CachedEntitlement.user_id.in_(bindparam("user_ids")))
+
 
 class CachedPlan(NamedTuple):
     entitlement: Entitlement
@@ -25,14 +30,12 @@ class CachedPlan(NamedTuple):
 async def load_cached_plans(
     session: AsyncSession, *, user_ids: Sequence[UUID]
 ) -> dict[UUID, CachedPlan]:
-    statement = select(
-        CachedEntitlement.__table__,
-        CachedEntitlement.is_standard_at(get_current_time()).label("is_standard"),
-    ).where(CachedEntitlement.user_id.in_(user_ids))
+    parameters = {"user_ids": user_ids, "current_time": get_current_time()}
+    result = await session.execute(_SELECT_PLANS, parameters)
     default_plans = dict.fromkeys(user_ids, CachedPlan(FREE_ENTITLEMENT, is_standard=False))
     return default_plans | {
-        row.user_id: CachedPlan(Entitlement.model_validate(row), row.is_standard)
-        for row in await session.execute(statement)
+        row["user_id"]: CachedPlan(Entitlement(**row), row["is_standard"])
+        for row in result.mappings()
     }
 
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ForeignKey
+from sqlalchemy import BindParameter, ColumnElement, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from namiar.clock import get_current_time
@@ -24,6 +24,6 @@ class CachedEntitlement(Base):
     fetched_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     @classmethod
-    def is_standard_at(cls, timestamp: datetime) -> ColumnElement[bool]:
+    def is_standard_at(cls, timestamp: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
         is_paid = (cls.status == EntitlementStatus.ACTIVE) | (cls.current_period_end > timestamp)
         return ((cls.plan == PlanName.STANDARD) & is_paid).is_(True)

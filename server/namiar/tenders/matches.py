@@ -1,10 +1,10 @@
 """The match list: the current matches, which the app caches, and the archive behind them."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, func, select
+from sqlalchemy import Result, bindparam, desc, func, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from namiar.clock import get_current_time
@@ -17,8 +17,12 @@ from namiar.workspace.models import WorkspaceRow
 RECENTLY_CLOSED_PERIOD = timedelta(days=7)
 ARCHIVE_PAGE_SIZE = 50
 
+_NOT_REQUIRED = BidSecurity(state="not_required", amount_pln=None, coverage="whole_tender")
+_AMOUNT_NOT_STATED = BidSecurity(
+    state="amount_not_stated", amount_pln=None, coverage="whole_tender"
+)
+
 # LEAST ignores NULL arguments.
-_CLOSED_AT = func.least(Tender.deadline_at, Tender.cancelled_at)
 _EARLIEST_DEADLINE_AT = func.least(
     Tender.original_deadline_at,
     Tender.deadline_at,
@@ -26,7 +30,7 @@ _EARLIEST_DEADLINE_AT = func.least(
     .where(TenderChange.tender_id == Tender.id)
     .scalar_subquery(),
 )
-_VISIBLE_SUMMARIES = (
+_SELECT_SUMMARIES = (
     select(
         Match.tender_id,
         Match.score,
@@ -46,88 +50,80 @@ _VISIBLE_SUMMARIES = (
         Tender.secured_lot_count,
     )
     .join_from(Match, Tender)
-    .where(Match.visible)
+    .where(Match.user_id == bindparam("user_id"), Match.visible)
 )
-
-SummaryRow = Row[*tuple[Any, ...]]
+_IS_RECENT = func.least(Tender.deadline_at, Tender.cancelled_at) >= bindparam("closed_since")
+_IS_TRACKED = Match.tender_id.in_(
+    select(WorkspaceRow.tender_id).where(
+        WorkspaceRow.user_id == bindparam("user_id"),
+        WorkspaceRow.stage.is_not(None) | (WorkspaceRow.note != ""),
+    )
+)
+# With OR instead of UNION ALL, PostgreSQL scans the whole `tenders` table. Descending tender ids
+# are newest first, since an id is the year and a zero-padded serial number.
+_SELECT_CURRENT = union_all(
+    _SELECT_SUMMARIES.where(_IS_RECENT), _SELECT_SUMMARIES.where(~_IS_RECENT, _IS_TRACKED)
+).order_by(desc("tender_id"))
+_SELECT_ARCHIVED = _SELECT_SUMMARIES.where(~_IS_RECENT, ~_IS_TRACKED).order_by(desc("tender_id"))
+_SELECT_FIRST_CURSOR = _SELECT_ARCHIVED.with_only_columns(Match.tender_id).limit(1)
+_SELECT_ONE = _SELECT_SUMMARIES.where(Match.tender_id == bindparam("tender_id"))
 
 
 async def list_current_matches(session: AsyncSession, *, user_id: UUID) -> MatchPage:
-    is_current = _is_current_at(get_current_time(), user_id=user_id)
-    summaries = _select_summaries(user_id)
-    rows = await session.execute(summaries.where(is_current))
-    older_cursor = await session.scalar(
-        summaries.with_only_columns(Match.tender_id).where(~is_current).limit(1)
+    parameters = _build_list_parameters(user_id)
+    return MatchPage(
+        matches=_build_summaries(await session.execute(_SELECT_CURRENT, parameters)),
+        older_cursor=await session.scalar(_SELECT_FIRST_CURSOR, parameters),
     )
-    return MatchPage(matches=[_build_summary(row) for row in rows], older_cursor=older_cursor)
 
 
 async def list_archived_matches(session: AsyncSession, *, user_id: UUID, cursor: str) -> MatchPage:
     """`cursor` is the tender id of the page's first match."""
-    statement = (
-        _select_summaries(user_id)
-        .where(~_is_current_at(get_current_time(), user_id=user_id), Match.tender_id <= cursor)
-        .limit(ARCHIVE_PAGE_SIZE + 1)
-    )
-    matches = [_build_summary(row) for row in await session.execute(statement)]
+    statement = _SELECT_ARCHIVED.where(Match.tender_id <= cursor).limit(ARCHIVE_PAGE_SIZE + 1)
+    matches = _build_summaries(await session.execute(statement, _build_list_parameters(user_id)))
     older_cursor = matches.pop().tender_id if len(matches) > ARCHIVE_PAGE_SIZE else None
     return MatchPage(matches=matches, older_cursor=older_cursor)
 
 
 async def get_match_summary(session: AsyncSession, *, match: Match) -> MatchSummary:
-    statement = _select_summaries(match.user_id).where(Match.tender_id == match.tender_id)
-    return _build_summary((await session.execute(statement)).one())
+    parameters = {"user_id": match.user_id, "tender_id": match.tender_id}
+    [summary] = _build_summaries(await session.execute(_SELECT_ONE, parameters))
+    return summary
 
 
-def _select_summaries(user_id: UUID) -> Select[*tuple[Any, ...]]:
-    """Newest first: a tender id is the year and a zero-padded serial number of publication."""
-    return _VISIBLE_SUMMARIES.where(Match.user_id == user_id).order_by(Match.tender_id.desc())
+def _build_list_parameters(user_id: UUID) -> dict[str, object]:
+    return {"user_id": user_id, "closed_since": get_current_time() - RECENTLY_CLOSED_PERIOD}
 
 
-def _is_current_at(timestamp: datetime, *, user_id: UUID) -> ColumnElement[bool]:
-    tracked_tender_ids = select(WorkspaceRow.tender_id).where(
-        WorkspaceRow.user_id == user_id, WorkspaceRow.stage.is_not(None) | (WorkspaceRow.note != "")
-    )
-    is_recent = timestamp - RECENTLY_CLOSED_PERIOD <= _CLOSED_AT
-    return is_recent | Match.tender_id.in_(tracked_tender_ids)
+def _build_summaries(result: Result[*tuple[Any, ...]]) -> list[MatchSummary]:
+    names = list(result.keys())
+    return [_build_summary(dict(zip(names, row, strict=True))) for row in result]
 
 
-def _build_summary(row: SummaryRow) -> MatchSummary:
-    bid_security = _build_bid_security(row)
-    has_bid_security = bid_security.state != "not_required"
+def _build_summary(columns: dict[str, Any]) -> MatchSummary:
+    bid_security = _build_bid_security(columns)
+    is_required = bid_security.state != "not_required"
     return MatchSummary(
-        tender_id=row.tender_id,
-        revision=row.revision,
-        title=row.title,
-        authority_name=row.authority_name,
-        published_at=row.published_at,
-        deadline_at=row.deadline_at,
-        is_cancelled=row.is_cancelled,
-        value_pln=row.value_pln,
+        **columns,
         bid_security=bid_security,
-        questions_due_on=get_questions_due_date(row.earliest_deadline_at),
-        bid_security_due_on=get_bid_security_due_date(row.deadline_at)
-        if has_bid_security
-        else None,
-        score=row.score,
-        reason=row.reason,
-        matched_on=row.matched_on,
+        questions_due_on=get_questions_due_date(columns["earliest_deadline_at"]),
+        bid_security_due_on=(
+            get_bid_security_due_date(columns["deadline_at"]) if is_required else None
+        ),
     )
 
 
-def _build_bid_security(row: SummaryRow) -> BidSecurity:
-    if row.bid_security_pln is None:
-        return BidSecurity(
-            state="amount_not_stated" if row.bid_security_required else "not_required",
-            amount_pln=None,
-            coverage="whole_tender",
-        )
-    return BidSecurity(
-        state="amount_stated", amount_pln=row.bid_security_pln, coverage=_get_coverage(row)
-    )
+def _build_bid_security(columns: dict[str, Any]) -> BidSecurity:
+    amount_pln = columns["bid_security_pln"]
+    if amount_pln is None:
+        return _AMOUNT_NOT_STATED if columns["bid_security_required"] else _NOT_REQUIRED
+    coverage = _get_coverage(columns["lot_count"], columns["secured_lot_count"])
+    return BidSecurity(state="amount_stated", amount_pln=amount_pln, coverage=coverage)
 
 
-def _get_coverage(row: SummaryRow) -> Literal["whole_tender", "every_lot", "some_lots"]:
-    if row.secured_lot_count == 0:
+def _get_coverage(
+    lot_count: int, secured_lot_count: int
+) -> Literal["whole_tender", "every_lot", "some_lots"]:
+    if secured_lot_count == 0:
         return "whole_tender"
-    return "every_lot" if row.secured_lot_count == row.lot_count else "some_lots"
+    return "every_lot" if secured_lot_count == lot_count else "some_lots"

@@ -4,12 +4,11 @@ from collections.abc import Mapping, Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import bindparam, delete, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from namiar.clock import get_current_time
 from namiar.errors import DomainError, ErrorCode
-from namiar.matching.models import Match
 from namiar.workspace.edits import apply_operation
 from namiar.workspace.entries import EntryState, build_workspace_entry, lock_entries, save_entries
 from namiar.workspace.models import ProcessedEdit, WorkspaceRow
@@ -20,20 +19,31 @@ PROCESSED_EDIT_RETENTION = timedelta(days=180)
 # The rejection code by edit id, or `None` for an accepted edit.
 EditOutcomes = dict[UUID, ErrorCode | None]
 
+_SELECT_ENTRIES = (
+    select(*[column for column in WorkspaceRow.__table__.c if column.name != "edit_times"])
+    .where(WorkspaceRow.user_id == bindparam("user_id"))
+    .order_by(WorkspaceRow.tender_id)
+)
+_SELECT_OUTCOMES = select(ProcessedEdit.edit_id, ProcessedEdit.rejection_code).where(
+    ProcessedEdit.user_id == bindparam("user_id"), ProcessedEdit.edit_id.in_(bindparam("edit_ids"))
+)
+_INSERT_OUTCOME = insert(ProcessedEdit).execution_options(render_nulls=True)
+
 
 async def list_entries(session: AsyncSession, *, user_id: UUID) -> list[WorkspaceEntry]:
-    statement = (
-        select(*[column for column in WorkspaceRow.__table__.c if column.name != "edit_times"])
-        .where(WorkspaceRow.user_id == user_id)
-        .order_by(WorkspaceRow.tender_id)
-    )
-    return [build_workspace_entry(row._asdict()) for row in await session.execute(statement)]
+    result = await session.execute(_SELECT_ENTRIES, {"user_id": user_id})
+    return [build_workspace_entry(row) for row in result.mappings()]
+
+
+async def delete_expired_edits(session: AsyncSession) -> None:
+    expired_before = get_current_time() - PROCESSED_EDIT_RETENTION
+    await session.execute(delete(ProcessedEdit).where(ProcessedEdit.processed_at < expired_before))
 
 
 async def apply_edits(
     session: AsyncSession, *, user_id: UUID, edits: Sequence[WorkspaceEdit]
 ) -> EditBatchResult:
-    tender_ids = await _get_accessible_tender_ids(session, user_id=user_id, edits=edits)
+    tender_ids = [edit.tender_id for edit in edits]
     previous_states = await lock_entries(session, user_id=user_id, tender_ids=tender_ids)
     earlier_outcomes = await _load_outcomes(session, user_id=user_id, edits=edits)
 
@@ -76,40 +86,18 @@ def _apply_in_order(
     return states, outcomes
 
 
-async def _get_accessible_tender_ids(
-    session: AsyncSession, *, user_id: UUID, edits: Sequence[WorkspaceEdit]
-) -> list[str]:
-    statement = select(Match.tender_id).where(
-        Match.user_id == user_id,
-        Match.visible,
-        Match.tender_id.in_({edit.tender_id for edit in edits}),
-    )
-    return sorted(await session.scalars(statement))
-
-
 async def _load_outcomes(
     session: AsyncSession, *, user_id: UUID, edits: Sequence[WorkspaceEdit]
 ) -> EditOutcomes:
-    statement = select(ProcessedEdit.edit_id, ProcessedEdit.rejection_code).where(
-        ProcessedEdit.user_id == user_id, ProcessedEdit.edit_id.in_([edit.id for edit in edits])
-    )
-    return {row.edit_id: row.rejection_code for row in await session.execute(statement)}
+    parameters = {"user_id": user_id, "edit_ids": [edit.id for edit in edits]}
+    return dict((await session.execute(_SELECT_OUTCOMES, parameters)).all())
 
 
 async def _save_outcomes(session: AsyncSession, *, user_id: UUID, outcomes: EditOutcomes) -> None:
-    """Store `outcomes`, and delete the account's ones older than `PROCESSED_EDIT_RETENTION`."""
-    if not outcomes:
-        return
-    processed_at = get_current_time()
-    common_columns = {"user_id": user_id, "processed_at": processed_at}
+    common_columns = {"user_id": user_id, "processed_at": get_current_time()}
     rows = [
         {**common_columns, "edit_id": edit_id, "rejection_code": code}
         for edit_id, code in outcomes.items()
     ]
-    await session.execute(insert(ProcessedEdit).values(rows))
-    await session.execute(
-        delete(ProcessedEdit).where(
-            ProcessedEdit.user_id == user_id,
-            ProcessedEdit.processed_at < processed_at - PROCESSED_EDIT_RETENTION,
-        )
-    )
+    if rows:
+        await session.execute(_INSERT_OUTCOME, rows)

@@ -7,7 +7,7 @@ from sqlalchemy import select, update
 from namiar.clock import get_current_time
 from namiar.input_limits import NOTE_MAX_LENGTH
 from namiar.workspace.models import ProcessedEdit
-from namiar.workspace.service import PROCESSED_EDIT_RETENTION
+from namiar.workspace.service import PROCESSED_EDIT_RETENTION, delete_expired_edits
 from tests.event_capture import capture_events
 from tests.factories import (
     build_tender_facts,
@@ -252,8 +252,9 @@ async def test_edit_ids_are_deleted_after_the_retention_period(client, session, 
     await session.execute(update(ProcessedEdit).values(processed_at=expired_at))
     await session.commit()
     recent_edit = build_edit(tender, "mark_opened")
-
     await send_edits(client, recent_edit)
+
+    await delete_expired_edits(session)
 
     edit_ids = await session.scalars(select(ProcessedEdit.edit_id))
     assert [str(edit_id) for edit_id in edit_ids] == [recent_edit["id"]]
