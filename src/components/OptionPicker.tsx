@@ -7,6 +7,7 @@ import { colors, radii, sizes, typography } from '../theme';
 
 import { Button } from './Button';
 import { Sheet } from './Sheet';
+import { layout } from './Stack';
 
 interface OptionPickerProps<Value extends string> {
   title: string;
@@ -20,6 +21,7 @@ function renderItems(options: { value: string; label: string }[]): ReactNode {
   return options.map(({ value, label }) => <Picker.Item key={value} value={value} label={label} />);
 }
 
+/** A touch reaches the invisible picker that covers the trigger; a screen reader, the trigger. */
 function DialogPicker<Value extends string>({
   title,
   options,
@@ -29,12 +31,13 @@ function DialogPicker<Value extends string>({
 }: OptionPickerProps<Value>): ReactNode {
   const [picker, setPicker] = useState<Picker<Value> | null>(null);
   return (
-    <>
+    <View style={layout.shrink}>
       {renderTrigger(() => picker?.focus())}
       <View aria-hidden style={styles.hiddenPicker}>
         <Picker
           ref={setPicker}
           mode="dialog"
+          style={layout.fill}
           prompt={title}
           accessibilityLabel={title}
           selectedValue={value}
@@ -43,7 +46,7 @@ function DialogPicker<Value extends string>({
           {renderItems(options)}
         </Picker>
       </View>
-    </>
+    </View>
   );
 }
 
@@ -88,14 +91,7 @@ function WheelPicker<Value extends string>({
 export const OptionPicker = Platform.OS === 'android' ? DialogPicker : WheelPicker;
 
 const styles = StyleSheet.create({
-  hiddenPicker: {
-    position: 'absolute',
-    width: 1,
-    height: 1,
-    opacity: 0,
-    overflow: 'hidden',
-    pointerEvents: 'none',
-  },
+  hiddenPicker: { ...StyleSheet.absoluteFill, opacity: 0, overflow: 'hidden' },
   wheel: {
     ...typography.input,
     minHeight: sizes.control,

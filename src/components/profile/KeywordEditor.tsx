@@ -28,17 +28,25 @@ export function KeywordEditor({ name, proposals = [] }: KeywordEditorProps): Rea
   const { accepted, draft } = value;
   const [mode, setMode] = useState<'closed' | 'typing' | 'submitted'>('closed');
 
-  const { keywords, errors } = addKeywords(accepted, draft);
-  const error = mode === 'submitted' || fieldState.invalid ? errors[0] : undefined;
+  const isErrorShown = mode === 'submitted' || fieldState.invalid;
+  const error = isErrorShown ? addKeywords(accepted, draft).errors[0] : undefined;
   const openProposals =
     accepted.length < KEYWORD_MAX_COUNT
       ? proposals.filter((keyword) => !includesKeyword(accepted, keyword))
       : [];
 
-  function submitDraft(): void {
+  function submitText(text: string): void {
+    const { keywords, errors } = addKeywords(accepted, text);
     // Refused keywords stay in the field, so that they can be corrected.
     onChange({ accepted: keywords, draft: errors.map(({ keyword }) => keyword).join(', ') });
-    setMode(draft.trim() === '' ? 'closed' : 'submitted');
+    setMode(text.trim() === '' ? 'closed' : 'submitted');
+  }
+
+  function changeText(text: string): void {
+    // A line break comes from a pasted list or a hardware keyboard.
+    if (text.includes('\n')) return submitText(text);
+    onChange({ accepted, draft: text });
+    setMode('typing');
   }
 
   return (
@@ -84,10 +92,7 @@ export function KeywordEditor({ name, proposals = [] }: KeywordEditorProps): Rea
           label={t(`profile.${name}.inputLabel`)}
           placeholder={t('profile.keywordPlaceholder')}
           value={draft}
-          onChangeText={(text) => {
-            onChange({ accepted, draft: text });
-            setMode('typing');
-          }}
+          onChangeText={changeText}
           error={
             error &&
             t(`profile.keywordErrors.${error.reason}`, {
@@ -98,17 +103,18 @@ export function KeywordEditor({ name, proposals = [] }: KeywordEditorProps): Rea
           }
           // A single-line input would join the lines of a pasted list.
           multiline
+          numberOfLines={1}
           autoFocus
           autoCapitalize="none"
           returnKeyType="done"
           submitBehavior="submit"
-          onSubmitEditing={submitDraft}
+          onSubmitEditing={() => submitText(draft)}
           trailing={
             <IconButton
               icon="plus"
               fill="transparent"
               label={t('common.add')}
-              onPress={submitDraft}
+              onPress={() => submitText(draft)}
             />
           }
         />
