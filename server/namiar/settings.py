@@ -60,9 +60,11 @@ def _validate_database_url(url: str) -> str:
     if not url.startswith(("postgresql://", "postgres://")):
         raise error
     try:
-        make_url(url)
+        host = make_url(url).host
     except ValueError:
         raise error from None
+    if host and "@" in host:
+        raise ValueError("must have each @ of the password written as %40")
     return url
 
 

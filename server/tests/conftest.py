@@ -1,14 +1,19 @@
+import io
+import logging
 import secrets
+from contextlib import redirect_stderr
 
 import httpx
 import hypothesis
 import pytest
+import structlog
 from sqlalchemy import text
 
 from dev.databases import create_temporary_database
 from dev.stand_ins.mailer import PrintingMailer
 from namiar.app import create_app
 from namiar.database import open_database
+from namiar.logging_config import configure_logging
 from namiar.metadata import metadata
 from namiar.services import Services
 from namiar.settings import Settings
@@ -132,3 +137,15 @@ async def base_url(app):
     """The address at which Uvicorn serves `app`."""
     async with serve_app(app) as url:
         yield url
+
+
+@pytest.fixture
+def log_stream():
+    """Applies the production logging configuration, and captures its output."""
+    root_logger = logging.getLogger()
+    handlers, level = root_logger.handlers[:], root_logger.level
+    with redirect_stderr(io.StringIO()) as stream:
+        configure_logging()
+    yield stream
+    structlog.reset_defaults()
+    logging.basicConfig(handlers=handlers, level=level, force=True)

@@ -6,7 +6,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import Uuid, any_, delete, literal, select
+from sqlalchemy import Uuid, any_, bindparam, delete, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -18,6 +18,11 @@ from namiar.settings import Settings
 
 SESSION_LIFETIME = timedelta(days=180)
 TOKEN_ALGORITHM = "HS256"
+
+# Built once, because every authenticated request runs it.
+_SELECT_PRINCIPAL = (
+    select(User, UserSession).join(UserSession).where(UserSession.id == bindparam("session_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -82,8 +87,7 @@ async def authenticate_token(session: AsyncSession, *, token: str, settings: Set
 
 async def load_principal(session: AsyncSession, *, session_id: UUID) -> Principal:
     """Raise `unauthenticated` when the session `session_id` is revoked."""
-    statement = select(User, UserSession).join(UserSession).where(UserSession.id == session_id)
-    row = (await session.execute(statement)).one_or_none()
+    row = (await session.execute(_SELECT_PRINCIPAL, {"session_id": session_id})).one_or_none()
     if row is None:
         raise DomainError(ErrorCode.UNAUTHENTICATED, "token is revoked")
     return Principal(*row)

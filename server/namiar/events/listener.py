@@ -17,6 +17,7 @@ from namiar.events.publisher import (
     RevocationNotification,
 )
 from namiar.events.schemas import EventType
+from namiar.matching.concurrency import raise_if_cancelled
 
 RECONNECT_INTERVAL_SECONDS = 1
 CHANGE_EVENT_TYPES = [event_type for event_type in EventType if event_type is not EventType.READY]
@@ -35,8 +36,6 @@ async def open_event_hub(
         await listener.started.wait()
         yield listener.hub
     finally:
-        # psycopg can replace a `CancelledError` with a connection error, which the loop retries.
-        listener.is_stopping = True
         task.cancel()
         await asyncio.wait([task])
 
@@ -45,15 +44,15 @@ class _Listener:
     def __init__(self, *, database_url: str, session_factory: SessionFactory) -> None:
         self.hub = EventHub()
         self.started = asyncio.Event()
-        self.is_stopping = False
         self._database_url = database_url
         self._session_factory = session_factory
 
     async def listen_forever(self) -> None:
-        while not self.is_stopping:
+        while True:
             try:
                 await self._listen_until_disconnected()
             except Exception as error:
+                raise_if_cancelled()
                 logger.warning("event_listener_disconnected", error_type=type(error).__name__)
             await asyncio.sleep(RECONNECT_INTERVAL_SECONDS)
 
