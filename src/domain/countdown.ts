@@ -29,6 +29,7 @@ export function getCountdown(tender: Deadline, now: number): Countdown {
   if (hours < 24) {
     return { state: 'open', unit: 'hours', count: hours, isUrgent: true };
   }
-  const days = countWarsawDays(now, tender.deadlineAt);
+  // The day on which summer time ends has 25 hours.
+  const days = Math.max(1, countWarsawDays(now, tender.deadlineAt));
   return { state: 'open', unit: 'days', count: days, isUrgent: days <= URGENT_MAX_DAYS };
 }

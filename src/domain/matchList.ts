@@ -1,6 +1,6 @@
 import type { BidSecurity, MatchSummary } from './api.generated';
 import { isClosed } from './countdown';
-import { foldText } from './text';
+import { foldLetters, splitIntoWords } from './text';
 
 export const SORT_ORDERS = ['relevance', 'deadline', 'publication'] as const;
 export type SortOrder = (typeof SORT_ORDERS)[number];
@@ -14,16 +14,25 @@ export interface IndexedMatch {
   isClosed: boolean;
 }
 
+// Folding is most of the cost of the index, which is rebuilt each minute.
+const foldedTitles = new WeakMap<MatchSummary, string>();
+
 const COMPARATORS: Record<SortOrder, (a: IndexedMatch, b: IndexedMatch) => number> = {
   relevance: (a, b) => b.match.score - a.match.score || a.deadlineTime - b.deadlineTime,
   deadline: (a, b) => a.deadlineTime - b.deadlineTime,
   publication: (a, b) => b.publicationTime - a.publicationTime,
 };
 
+function getFoldedTitle(match: MatchSummary): string {
+  const foldedTitle = foldedTitles.get(match) ?? foldLetters(match.title);
+  foldedTitles.set(match, foldedTitle);
+  return foldedTitle;
+}
+
 export function indexMatches(matches: MatchSummary[], now: number): IndexedMatch[] {
   return matches.map((match) => ({
     match,
-    foldedTitle: foldText(match.title),
+    foldedTitle: getFoldedTitle(match),
     deadlineTime: Date.parse(match.deadlineAt),
     publicationTime: Date.parse(match.publishedAt),
     isClosed: isClosed(match, now),
@@ -53,7 +62,7 @@ export function filterMatches(
   items: IndexedMatch[],
   { searchText, thresholdPln }: { searchText: string; thresholdPln: number | null },
 ): { matches: MatchSummary[]; overThresholdCount: number } {
-  const words = foldText(searchText).split(' ');
+  const words = splitIntoWords(foldLetters(searchText));
   const searchResults = items
     .filter(({ foldedTitle }) => words.every((word) => foldedTitle.includes(word)))
     .map(({ match }) => match);

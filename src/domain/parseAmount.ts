@@ -1,9 +1,9 @@
 import { foldText } from './text';
 
-const CURRENCY = /(zlotych|zl|pln)\.?|,-$/g;
-const MULTIPLIERS: Record<string, number> = { k: 1e3, tys: 1e3, tysiecy: 1e3, mln: 1e6 };
+const CURRENCY = /(zlotych|zlote|zloty|zl|pln)\.?|,-(?!\d)/g;
+const MULTIPLIERS: Record<string, number> = { k: 1e3, tys: 1e3, mln: 1e6 };
 
-const ABBREVIATED_AMOUNT = /^(\d+(?:[.,]\d+)?)(k|tys|tysiecy|mln)\.?$/;
+const ABBREVIATED_AMOUNT = /^(\d+(?:[.,]\d+)?)(k|tys|mln)(?:\.|iace?|iecy)?$/;
 const PLAIN_AMOUNT = /^(\d+)(?:[.,](\d{0,2}))?$/;
 const POINT_GROUPED_AMOUNT = /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d{0,2}))?$/;
 const COMMA_GROUPED_AMOUNT = /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d{0,2}))?$/;

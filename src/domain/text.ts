@@ -3,17 +3,25 @@ export function collapseWhitespace(text: string): string {
 }
 
 /** Returns `text` in lower case without diacritics. Unicode has no decomposition for `ł`. */
-export function foldText(text: string): string {
-  return collapseWhitespace(text)
+export function foldLetters(text: string): string {
+  return text
     .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/ł/g, 'l');
 }
 
+export function foldText(text: string): string {
+  return foldLetters(collapseWhitespace(text));
+}
+
+export function splitIntoWords(text: string): string[] {
+  return text.match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
 /** Returns the first letters of the first two words, or the first two letters of a single word. */
 export function getInitials(name: string): string {
-  const [firstWord = '', secondWord] = name.match(/[\p{L}\p{N}]+/gu) ?? [];
+  const [firstWord = '', secondWord] = splitIntoWords(name);
   const initials = secondWord ? firstWord.charAt(0) + secondWord.charAt(0) : firstWord.slice(0, 2);
   return initials.toUpperCase();
 }
