@@ -22,9 +22,14 @@ class Topic:
 
 @dataclass(frozen=True, eq=False)
 class Term:
-    """`keywords` holds the term's Polish dictionary form in each topic that it indicates."""
+    """`keywords` holds the term's Polish dictionary form in each topic that it indicates.
+
+    The words may come in any order, but `final_stem` must stay last: "office
+    supplies" does not occur in "we supply offices".
+    """
 
     stems: frozenset[str]
+    final_stem: str | None
     keywords: dict[Topic, str] = field(default_factory=dict)
     context_topics: list[Topic] = field(default_factory=list)
 
@@ -36,11 +41,13 @@ class TermMatch(NamedTuple):
 
 
 def _read_terms(language: Language) -> list[Term]:
-    terms: dict[frozenset[str], Term] = {}
+    word_lists = WORD_LISTS[language]
+    terms: dict[tuple[frozenset[str], str | None], Term] = {}
 
     def get_term(wording: str) -> Term:
-        stems = frozenset(WORD_LISTS[language].stem_text(wording))
-        return terms.setdefault(stems, Term(stems))
+        stems = word_lists.stem_text(wording)
+        key = (frozenset(stems), stems[-1] if stems[-1] in word_lists.homograph_stems else None)
+        return terms.setdefault(key, Term(*key))
 
     for topic in TOPICS:
         section = _SECTIONS[topic.name]
@@ -112,4 +119,5 @@ def _locate_term(term: Term, text: ParsedText, anchor_position: int) -> set[int]
     window = range(anchor_position - radius, anchor_position + radius + 1)
     if not term.stems.issubset(map(text.stems.get, window)):
         return set()
-    return {position for position in window if text.stems.get(position) in term.stems}
+    positions = {position for position in window if text.stems.get(position) in term.stems}
+    return positions if term.final_stem in (None, text.stems[max(positions)]) else set()

@@ -16,7 +16,7 @@ from namiar.relevance.vector_index import VectorIndex
 # The distinct stems of a keyword. A text may have them in another order.
 Phrase = tuple[str, ...]
 
-# "remont drogi" occurs in "remont nawierzchni asfaltowej drogi".
+# "remont drogi" occurs in "remont nawierzchni asfaltowej drogi". Reversed words allow no gap.
 _PHRASE_MAX_GAP = 2
 
 
@@ -112,11 +112,11 @@ class PhraseIndex:
         """
         *other_columns, last_ids = stem_ids.T
         rows, positions = self._positions_by_stem[last_ids].nonzero()
-        radius = len(other_columns) + _PHRASE_MAX_GAP
+        offsets = range(-len(other_columns) - _PHRASE_MAX_GAP, len(other_columns) + 1)
         for other_ids in other_columns:
             expected_ids, text_ids = other_ids[rows], self._corpus.text_ids[positions]
             has_stem = np.zeros(len(positions), bool)
-            for offset in range(-radius, radius + 1):
+            for offset in offsets:
                 nearby_ids = self._corpus.stem_ids.take(positions + offset, mode="clip")
                 nearby_text_ids = self._corpus.text_ids.take(positions + offset, mode="clip")
                 has_stem |= (nearby_ids == expected_ids) & (nearby_text_ids == text_ids)

@@ -1,76 +1,24 @@
 """Says in one sentence why a tender fits a profile, with the main point first."""
 
 import re
+from collections import defaultdict
 from collections.abc import Sequence
 from typing import NamedTuple
 
 from namiar.cpv.vocabulary import get_cpv_label, get_cpv_prefix
-from namiar.language import Language
 from namiar.relevance.candidates import Candidate, KeywordLocation, MatchingProfile
 from namiar.relevance.cpv_tree import GROUP_DIGIT_COUNT
 from namiar.relevance.glossary import KEYWORDS_BY_FOLDED_TEXT
 from namiar.relevance.profile_analysis import build_phrase
+from namiar.relevance.reason_wordings import WORDINGS
 from namiar.tenders.facts import MatchableTender
 
+_STRONG_MATCH_MIN_SCORE = 85
+_CLEAR_MATCH_MIN_SCORE = 70
 _NAMED_KEYWORD_MAX_COUNT = 2
 _NAMED_LOT_MAX_COUNT = 3
 _CATEGORY_DIGIT_COUNT = 5
 _FIRST_CHARACTER = re.compile(r"\w")
-
-
-class _Wording(NamedTuple):
-    """Keywords and labels cannot be inflected, so no word of a template agrees with them."""
-
-    keyword: str
-    conjunction: str
-    in_title: str
-    in_lot: str
-    in_lots: str
-    in_many_lots: str
-    in_scope: str
-    similar_scope: str
-    fitting_scope: str
-    addition: str
-    own_code: str
-    descendant_code: str
-    related_code: str
-    own_region: str
-
-
-_WORDINGS = {
-    Language.POLISH: _Wording(
-        keyword="{keyword}",
-        conjunction=" i ",
-        in_title="{keywords} w tytule zamówienia",
-        in_lot="{keywords} w części {lot_numbers}",
-        in_lots="{keywords} w częściach {lot_numbers}",
-        in_many_lots="{keywords} w {lot_count} częściach zamówienia",
-        in_scope="{keywords} w opisie zamówienia",
-        similar_scope="Zakres zbliżony do frazy „{keyword}”",
-        fitting_scope="Zakres zamówienia pasuje do Twojego profilu",
-        addition=", do tego ",
-        own_code="kod CPV z Twojego profilu",
-        descendant_code="kod CPV z Twojej kategorii",
-        related_code="kod CPV zbliżony do Twojego",
-        own_region="Twój region",
-    ),
-    Language.ENGLISH: _Wording(
-        keyword="“{keyword}”",
-        conjunction=" and ",
-        in_title="{keywords} in the title",
-        in_lot="{keywords} in lot {lot_numbers}",
-        in_lots="{keywords} in lots {lot_numbers}",
-        in_many_lots="{keywords} in {lot_count} lots",
-        in_scope="{keywords} in the description",
-        similar_scope="The scope is close to “{keyword}”",
-        fitting_scope="The scope fits your profile",
-        addition=", plus ",
-        own_code="a CPV code from your profile",
-        descendant_code="a CPV code in your category",
-        related_code="a CPV code close to yours",
-        own_region="your region",
-    ),
-}
 
 
 class _SharedCode(NamedTuple):
@@ -83,7 +31,7 @@ class ReasonWriter:
 
     def __init__(self, profile: MatchingProfile) -> None:
         self._profile = profile
-        self._wording = wording = _WORDINGS[profile.language]
+        self._wording = wording = WORDINGS[profile.language]
         codes = profile.cpv_codes
         self._code_relations = [
             (codes, wording.own_code),
@@ -93,40 +41,52 @@ class ReasonWriter:
         ]
 
     def write_reason(self, candidate: Candidate) -> str:
-        wording, tender = self._wording, candidate.tender
-        location = max(candidate.keyword_locations, default=KeywordLocation.ABSENT)
-        keywords = self._select_keywords(candidate, location)
-        shared_code = self._find_shared_code(tender)
-        additions = []
-        if location >= KeywordLocation.SCOPE:
-            sentence = self._describe_keywords(keywords, location, tender)
-            additions = [shared_code.relation] if shared_code else []
-        elif shared_code and shared_code.label:
-            sentence = f"{shared_code.label} – {shared_code.relation}"
-        elif location == KeywordLocation.SCATTERED:
-            sentence = wording.similar_scope.format(keyword=keywords[0])
-        else:
-            sentence = wording.fitting_scope
-        if tender.voivodeship in self._profile.regions:
-            additions.append(wording.own_region)
-        if additions:
-            sentence += wording.addition + self._join_items(additions)
-        return _FIRST_CHARACTER.sub(lambda match: match[0].upper(), sentence, count=1) + "."
+        wording = self._wording
+        main_point, detail = self._describe_evidence(candidate)
+        if candidate.lexical_score < _CLEAR_MATCH_MIN_SCORE:
+            detail = wording.weak_match
+        is_own_region = candidate.tender.voivodeship in self._profile.regions
+        clauses = filter(None, [main_point, detail, wording.own_region if is_own_region else None])
+        return (
+            _FIRST_CHARACTER.sub(lambda match: match[0].upper(), "; ".join(clauses), count=1) + "."
+        )
 
-    def _select_keywords(self, candidate: Candidate, location: int) -> list[str]:
-        """Of "meble" and "meble biurowe" at `location`, only the longer keyword is named."""
-        stems_by_keyword = {
-            keyword: set(build_phrase(keyword))
-            for keyword, keyword_location in zip(
+    def _describe_evidence(self, candidate: Candidate) -> tuple[str, str | None]:
+        """Return the strongest evidence, and the second strongest if there is any."""
+        wording = self._wording
+        keywords = self._group_keywords(candidate)
+        location = max(keywords, default=KeywordLocation.ABSENT)
+        shared_code = self._find_shared_code(candidate.tender)
+        if location >= KeywordLocation.SCOPE:
+            main_point = self._describe_keywords(keywords.pop(location), location, candidate)
+            if scope_keywords := keywords.get(KeywordLocation.SCOPE):
+                return main_point, wording.also_in_scope.format(
+                    keywords=self._list_keywords(scope_keywords)
+                )
+            return main_point, shared_code.relation if shared_code else None
+        if shared_code and shared_code.label:
+            return f"{shared_code.label} – {shared_code.relation}", None
+        if location == KeywordLocation.SCATTERED:
+            return wording.similar_scope.format(keyword=keywords[location][0]), None
+        return wording.fitting_scope, None
+
+    def _group_keywords(self, candidate: Candidate) -> dict[int, list[str]]:
+        """Group the keywords to name by location. "Meble biurowe" makes "meble" redundant."""
+        hits = [
+            (location, keyword, set(build_phrase(keyword)))
+            for keyword, location in zip(
                 self._profile.keywords, candidate.keyword_locations, strict=False
             )
-            if keyword_location == location != KeywordLocation.ABSENT
-        }
-        keywords: list[str] = []
-        for keyword, stems in sorted(stems_by_keyword.items(), key=lambda item: -len(item[1])):
-            if not any(stems <= stems_by_keyword[named_keyword] for named_keyword in keywords):
-                keywords.append(keyword)
-        return keywords[:_NAMED_KEYWORD_MAX_COUNT]
+            if location
+        ]
+        groups: dict[int, list[str]] = defaultdict(list)
+        named_stems: set[str] = set()
+        for location, keyword, stems in sorted(hits, key=lambda hit: (-hit[0], -len(hit[2]))):
+            if not stems <= named_stems and len(groups[location]) < _NAMED_KEYWORD_MAX_COUNT:
+                # A keyword that was typed without diacritics is shown with them.
+                groups[location].append(KEYWORDS_BY_FOLDED_TEXT.get(keyword.lower(), keyword))
+                named_stems |= stems
+        return groups
 
     def _find_shared_code(self, tender: MatchableTender) -> _SharedCode | None:
         for prefixes, relation in self._code_relations:
@@ -135,22 +95,23 @@ class ReasonWriter:
                     return _SharedCode(get_cpv_label(code, self._profile.language), relation)
         return None
 
-    def _describe_keywords(
-        self, keywords: list[str], location: int, tender: MatchableTender
-    ) -> str:
-        wording = self._wording
-        # A keyword that was typed without diacritics is shown with them.
-        spellings = [KEYWORDS_BY_FOLDED_TEXT.get(keyword.lower(), keyword) for keyword in keywords]
-        text = self._join_items([wording.keyword.format(keyword=keyword) for keyword in spellings])
+    def _describe_keywords(self, keywords: list[str], location: int, candidate: Candidate) -> str:
+        wording, text = self._wording, self._list_keywords(keywords)
         if location == KeywordLocation.TITLE:
-            return wording.in_title.format(keywords=text)
+            is_strong_match = candidate.lexical_score >= _STRONG_MATCH_MIN_SCORE
+            return (wording.speciality if is_strong_match else wording.in_title).format(
+                keywords=text
+            )
         if location == KeywordLocation.SCOPE:
             return wording.in_scope.format(keywords=text)
-        lot_numbers = _find_lot_numbers(keywords, tender)
+        lot_numbers = _find_lot_numbers(keywords, candidate.tender)
         if len(lot_numbers) > _NAMED_LOT_MAX_COUNT:
             return wording.in_many_lots.format(keywords=text, lot_count=len(lot_numbers))
         template = wording.in_lot if len(lot_numbers) == 1 else wording.in_lots
         return template.format(keywords=text, lot_numbers=self._join_items(lot_numbers))
+
+    def _list_keywords(self, keywords: list[str]) -> str:
+        return self._join_items([self._wording.keyword.format(keyword=item) for item in keywords])
 
     def _join_items(self, items: Sequence[str]) -> str:
         if len(items) == 1:

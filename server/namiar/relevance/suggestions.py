@@ -77,7 +77,10 @@ def _analyze_sentence(sentence: str) -> _Sentence:
     matches = find_terms(text, language)
     if not any(match.is_subject and match.term.keywords for match in matches):
         # In "we supply farmers with seed", the trade is in the modifier.
-        matches = [match._replace(is_subject=True) for match in matches]
+        customer_stems = WORD_LISTS[language].customer_stems
+        matches = [
+            match._replace(is_subject=not match.term.stems <= customer_stems) for match in matches
+        ]
     return _Sentence(
         language=language,
         words=WORD_LISTS[language].split_text(sentence),
@@ -137,7 +140,7 @@ def _propose_from_labels(
     """Next to known `topics`, only further goods of their divisions are plausible."""
     activities = sentence.activities if sentence.activities and not topics else [Activity.SUPPLY]
     order_types = set().union(*(_ORDER_TYPES_BY_ACTIVITY[activity] for activity in activities))
-    divisions = tuple(code[:DIVISION_DIGIT_COUNT] for topic in topics for code in topic.cpv_codes)
+    divisions = tuple(topic.cpv_codes[0][:DIVISION_DIGIT_COUNT] for topic in topics)
     stems = {word.stem for word in words}
     categories = [
         find_named_category(

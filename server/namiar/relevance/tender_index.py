@@ -16,8 +16,8 @@ from namiar.relevance.tender_analysis import TenderVectors, build_tender_vectors
 from namiar.relevance.vector_index import VectorIndex
 from namiar.tenders.facts import MatchableTender
 
-# A lower score means a probability of relevance under 2%, too low for a paid model request.
-CANDIDATE_MIN_SCORE = 45
+# A lower score means a probability of relevance under 1%, too low for a paid model request.
+CANDIDATE_MIN_SCORE = 42
 
 # Bounds the temporary arrays, which have an element per (profile, tender) pair.
 _BATCH_MAX_PAIR_COUNT = 200_000

@@ -77,6 +77,7 @@ class WordLists:
             for stem in self._stem_list(words)
         }
         self.generic_stems = self._stem_list(section["generic_words"])
+        self.homograph_stems = self._stem_list(section["homographs"])
         self.customer_stems = self._stem_list(section["customer_words"])
         # Splitting on whitespace and caching each chunk is faster than a pattern on the whole text.
         self._get_words = lru_cache(maxsize=_CHUNK_CACHE_SIZE)(self._analyze_chunk)

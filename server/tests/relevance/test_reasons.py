@@ -10,17 +10,42 @@ from namiar.relevance.candidates import MATCH_MIN_SCORE, Candidate, MatchingProf
 from tests.relevance.scoring import ROAD_PROFILE, build_food_tender, build_tender, find_candidates
 
 
-async def get_reason(profile, tender):
-    candidates = find_candidates(profile, tender)
-    [score] = await LexicalAiClient().score_tenders(profile=profile, candidates=candidates)
-    return score.reason
+async def get_reason(profile, tender, score=80):
+    [candidate] = find_candidates(profile, tender)
+    candidates = [candidate._replace(lexical_score=score)]
+    [result] = await LexicalAiClient().score_tenders(profile=profile, candidates=candidates)
+    return result.reason
 
 
 async def test_reason_starts_with_the_keywords_in_the_title():
     reason = await get_reason(ROAD_PROFILE, build_tender("Przebudowa drogi z chodnikiem"))
 
-    assert reason == (
-        "Przebudowa drogi i chodnik w tytule zamówienia, do tego kod CPV z Twojego profilu."
+    assert reason == "Przebudowa drogi i chodnik, jak w Twoim profilu; kod CPV z Twojego profilu."
+
+
+async def test_strong_match_is_called_a_speciality():
+    reason = await get_reason(ROAD_PROFILE, build_tender("Przebudowa drogi"), score=90)
+
+    assert reason == "Przebudowa drogi to Twoja specjalność; kod CPV z Twojego profilu."
+
+
+async def test_weak_match_asks_for_a_check_of_the_scope():
+    reason = await get_reason(ROAD_PROFILE, build_tender("Budowa chodnika"), score=62)
+
+    assert reason == "Chodnik, jak w Twoim profilu; sprawdź, czy odpowiada Ci cały zakres."
+
+
+async def test_reason_adds_the_keywords_that_only_the_scope_has():
+    reason = await get_reason(ROAD_PROFILE, build_tender("Przebudowa drogi", scope="Z chodnikiem."))
+
+    assert reason == "Przebudowa drogi, jak w Twoim profilu; w zakresie także chodnik."
+
+
+async def test_reason_does_not_claim_a_keyword_whose_words_belong_to_other_phrases():
+    tender = build_tender("Remont drogi gminnej i przebudowa wiaduktu")
+
+    assert await get_reason(ROAD_PROFILE, tender) == (
+        "Roboty w zakresie budowy dróg – kod CPV z Twojego profilu."
     )
 
 
@@ -29,7 +54,7 @@ async def test_english_reason_quotes_the_polish_keyword():
 
     reason = await get_reason(profile, build_tender("Budowa chodnika", "45233161-5"))
 
-    assert reason == "“Chodnik” in the title, plus a CPV code close to yours."
+    assert reason == "About “chodnik”, as in your profile; a CPV code close to yours."
 
 
 async def test_reason_names_a_keyword_in_the_scope():
@@ -37,7 +62,7 @@ async def test_reason_names_a_keyword_in_the_scope():
 
     reason = await get_reason(MatchingProfile(keywords=("chodnik",)), tender)
 
-    assert reason == "Chodnik w opisie zamówienia."
+    assert reason == "Chodnik w zakresie zamówienia."
 
 
 @pytest.mark.parametrize(
@@ -81,7 +106,7 @@ async def test_reason_mentions_a_selected_region():
 
     reason = await get_reason(profile, build_tender("Budowa chodnika", voivodeship="PL14"))
 
-    assert reason == "Chodnik w tytule zamówienia, do tego Twój region."
+    assert reason == "Chodnik, jak w Twoim profilu; zamawiający z Twojego regionu."
 
 
 async def test_reason_omits_a_keyword_that_a_longer_one_contains():
@@ -89,7 +114,7 @@ async def test_reason_omits_a_keyword_that_a_longer_one_contains():
 
     reason = await get_reason(profile, build_tender("Dostawa mebli biurowych", "39130000-2"))
 
-    assert reason == "Meble biurowe w tytule zamówienia."
+    assert reason == "Meble biurowe, jak w Twoim profilu."
 
 
 async def test_reason_restores_the_diacritics_of_a_known_keyword():
@@ -97,7 +122,7 @@ async def test_reason_restores_the_diacritics_of_a_known_keyword():
 
     reason = await get_reason(profile, build_tender("Dostawa żwiru", "14212120-7"))
 
-    assert reason == "Żwir w tytule zamówienia."
+    assert reason == "Żwir, jak w Twoim profilu."
 
 
 async def test_reason_with_the_longest_label_fits_the_limit():

@@ -44,6 +44,10 @@ def test_unrelated_tender_of_the_same_code_group_is_not_a_candidate():
     assert find_candidates(ROAD_PROFILE, build_tender("Remont dachu szkoły", "45261210-9")) == []
 
 
+def test_own_main_code_matches_when_the_title_names_no_trade():
+    assert compute_score(ROAD_PROFILE, build_tender("Nowe oblicze Zalesia")) >= MATCH_MIN_SCORE
+
+
 def test_more_evidence_gives_a_higher_score():
     titles = ["Nowe oblicze Zalesia", "Remont ulicy Polnej", "Przebudowa drogi i chodnika"]
 

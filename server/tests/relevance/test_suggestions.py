@@ -44,6 +44,7 @@ async def test_sentence_gives_polish_keywords_in_dictionary_form(sentence):
         ("Sprzedajemy samochody", "34"),
         ("We repair cars", "50"),
         ("Ubezpieczamy samochody", "66"),
+        ("We supply medical oxygen", "24"),
         ("We service medical equipment", "50"),
     ],
 )
