@@ -93,12 +93,14 @@ class ContractDraft(NoticeDraft):
 
 @dataclass(frozen=True, kw_only=True)
 class CorrectionDraft(NoticeDraft):
-    """Without `new_deadline_at`, the correction changes only the description."""
+    """Without `new_deadline_at`, the correction changes the description."""
 
     contract: ContractDraft = field(default_factory=ContractDraft)
     new_deadline_at: datetime | None = None
     # Defaults to the contract's item 8.1.
     previous_deadline_at: datetime | None = None
+    # Further changed items: each label, such as `6.4. Zamawiający wymaga wadium`, and its new text.
+    new_item_texts: Mapping[str, str] = field(default_factory=dict)
     corrected_notice_name: str = "Ogłoszenie o zamówieniu"
 
 

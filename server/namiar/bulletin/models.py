@@ -17,6 +17,8 @@ class Correction(Base):
     published_at: Mapped[datetime]
     previous_deadline_at: Mapped[datetime | None]
     new_deadline_at: Mapped[datetime | None]
+    bid_security_required: Mapped[bool | None]
+    bid_security_text: Mapped[str]
 
 
 class FailedNotice(Base):

@@ -18,6 +18,9 @@ class CorrectionNotice:
     corrects_contract_notice: bool
     previous_deadline_at: datetime | None
     new_deadline_at: datetime | None
+    # `None` when the correction changes neither item 6.4 nor the text of item 6.4.1.
+    bid_security_required: bool | None
+    bid_security_text: str
 
 
 class LotOutcome(StrEnum):

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import load_only
 
 from namiar.awards.models import LotResult
+from namiar.bulletin.bid_security_corrections import apply_bid_security_corrections
 from namiar.bulletin.history import Change, TenderHistory, derive_history, get_publication_order
 from namiar.bulletin.models import Correction
 from namiar.tenders.models import Tender, TenderChange
@@ -22,6 +23,7 @@ async def reconcile_tenders(session: AsyncSession, *, tender_ids: Collection[str
     corrections = await _load_rows_by_tender_id(session, Correction, tender_ids)
     lot_results = await _load_rows_by_tender_id(session, LotResult, tender_ids)
     change_rows = await _load_rows_by_tender_id(session, TenderChange, tender_ids)
+    await apply_bid_security_corrections(session, corrections_by_tender_id=corrections)
 
     changed_histories: dict[str, TenderHistory] = {}
     for tender in await _load_tenders(session, tender_ids):

@@ -82,6 +82,8 @@ def _get_correction_columns(notice: CorrectionNotice) -> dict[str, object]:
         "published_at": notice.published_at,
         "previous_deadline_at": notice.previous_deadline_at,
         "new_deadline_at": notice.new_deadline_at,
+        "bid_security_required": notice.bid_security_required,
+        "bid_security_text": notice.bid_security_text,
     }
 
 

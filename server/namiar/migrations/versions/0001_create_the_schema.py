@@ -22,6 +22,8 @@ def upgrade() -> None:
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("previous_deadline_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("new_deadline_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("bid_security_required", sa.Boolean(), nullable=True),
+        sa.Column("bid_security_text", sa.Text(), nullable=False),
         sa.PrimaryKeyConstraint("notice_number", name=op.f("pk_corrections")),
     )
     op.create_index(op.f("ix_corrections_tender_id"), "corrections", ["tender_id"], unique=False)
