@@ -33,7 +33,9 @@ export async function typeText(label: Name, text: string) {
 
 /** Opens the picker `title` and selects an option: in a dialog on Android, on a wheel on iOS. */
 export async function chooseOption(title: string, optionLabel: string) {
-  await pressButton(new RegExp(`^${title}(:|$)`));
+  const trigger = await screen.findByRole('button', { name: new RegExp(`^${title}(:|$)`) });
+  // On Android the native picker covers the trigger and receives the touch.
+  if (Platform.OS === 'ios') await fireEventAsync.press(trigger);
   const picker = screen
     .UNSAFE_getAllByType(Picker)
     .findLast(({ props }) => props.accessibilityLabel === title);
