@@ -186,6 +186,7 @@ export const en = {
       trade: 'What do you do?',
       regions: 'Where do you work?',
     },
+    coverageTitle: 'Which tenders we cover',
     coverage:
       'Namiar covers Poland’s Public Procurement Bulletin (BZP), that is, tenders below the EU thresholds.',
     companyName: 'Company name',

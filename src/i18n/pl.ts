@@ -206,6 +206,7 @@ export const pl = {
       trade: 'Czym się zajmujecie?',
       regions: 'Gdzie działacie?',
     },
+    coverageTitle: 'Jakie przetargi znajdziesz',
     coverage:
       'Namiar obejmuje Biuletyn Zamówień Publicznych, czyli przetargi poniżej progów unijnych.',
     companyName: 'Nazwa firmy',

@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
   content: { paddingTop: 0, backgroundColor: colors.surface },
   header: { marginHorizontal: -spacing.md, marginBottom: -spacing.xxs },
   controls: { paddingHorizontal: spacing.md },
-  statusBarCover: { position: 'absolute', width: '100%', backgroundColor: colors.tabBar },
+  statusBarCover: { position: 'absolute', width: '100%', backgroundColor: colors.background },
 });

@@ -4,8 +4,8 @@ import { FormProvider } from 'react-hook-form';
 import { BackHandler } from 'react-native';
 
 import { AppText } from '../components/AppText';
-import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
+import { Card } from '../components/Card';
 import { DiscardGuard } from '../components/DiscardGuard';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { CompanyNameField } from '../components/profile/CompanyNameField';
@@ -81,7 +81,9 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
         {step.name === 'company' && (
           <>
             <CompanyNameField onSubmit={submitStep} />
-            <Banner icon="info" message={t('profile.coverage')} />
+            <Card icon="info" title={t('profile.coverageTitle')}>
+              <AppText color="textSecondary">{t('profile.coverage')}</AppText>
+            </Card>
           </>
         )}
         {step.name === 'trade' && <TradeFields isLabelHidden />}

@@ -5,6 +5,7 @@ import type { CpvEntry } from '../../domain/api.generated';
 import { mergeCpvEntries } from '../../domain/cpvCodes';
 import type { ProfileForm } from '../../domain/forms';
 import { useLocale } from '../../i18n/useLocale';
+import { Chip, ChipGroup } from '../Chip';
 import { DividedCard } from '../DividedList';
 import { Column } from '../Stack';
 import { TextButton } from '../TextButton';
@@ -22,12 +23,21 @@ export function CpvEditor({ proposals = [] }: { proposals?: CpvEntry[] }): React
   const [isSearching, setIsSearching] = useState(false);
   // An unticked saved or proposed code stays listed, so that one tap restores it.
   const entries = mergeCpvEntries(mergeCpvEntries(savedEntries, proposals), value);
+  const searchAction = {
+    icon: 'search',
+    label: t('cpv.search'),
+    onPress: (): void => setIsSearching(true),
+  } as const;
   return (
-    <Column>
+    <Column gap="xxs">
       <FieldHeading title={t('cpv.title')} hint={entries.length === 0 ? t('cpv.hint') : undefined}>
-        <TextButton icon="search" label={t('cpv.search')} onPress={() => setIsSearching(true)} />
+        {entries.length > 0 && <TextButton {...searchAction} />}
       </FieldHeading>
-      {entries.length > 0 && (
+      {entries.length === 0 ? (
+        <ChipGroup>
+          <Chip {...searchAction} />
+        </ChipGroup>
+      ) : (
         <DividedCard>
           {entries.map((entry) => (
             <CpvRow key={entry.code} entry={entry} selectedEntries={value} onChange={onChange} />

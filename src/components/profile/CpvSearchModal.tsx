@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 
 import type { CpvSearchResult } from '../../domain/api.generated';
-import { addCpvEntries } from '../../domain/cpvCodes';
+import { addCpvEntries, includesCpvCode } from '../../domain/cpvCodes';
 import { CPV_CODE_MAX_COUNT, CPV_QUERY_MAX_LENGTH } from '../../domain/inputLimits.generated';
 import { useLocale } from '../../i18n/useLocale';
 import { useCpvSearchQuery } from '../../queries/profile';
@@ -24,6 +24,9 @@ function SearchResults({
 }: CpvSelection & { result: CpvSearchResult }): ReactNode {
   const { t } = useLocale();
   const { entries, problems, isCodeList } = result;
+  const unselectedEntries = entries.filter(
+    ({ code }) => !includesCpvCode(selection.selectedEntries, code),
+  );
   if (entries.length + problems.length === 0) {
     return (
       <EmptyState icon="search" title={t('cpv.noResults')} description={t('cpv.noResultsHint')} />
@@ -40,7 +43,7 @@ function SearchResults({
           })}
         />
       ))}
-      {isCodeList && entries.length > 1 && (
+      {isCodeList && unselectedEntries.length > 1 && (
         <Button
           variant="outline"
           icon="plus"

@@ -45,7 +45,7 @@ function ExplanationSections({
       </Card>
       <Card isRaised icon="alert-triangle" title={t('explanation.risks')}>
         {explanation.risks.map(({ key, text, quotation }) => (
-          <Column key={key} gap="xs">
+          <Column key={key} gap="xs" style={styles.risk}>
             <AppText>{text}</AppText>
             {quotation && <Quotation item={quotation} />}
           </Column>
@@ -92,5 +92,6 @@ export function ExplanationContent({
 }
 
 const styles = StyleSheet.create({
+  risk: { paddingBottom: spacing.xs },
   sections: { gap: spacing.xs },
 });
