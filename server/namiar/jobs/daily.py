@@ -17,6 +17,7 @@ from namiar.matching.matcher import Matcher
 from namiar.matching.scoring import ScoringOutcome
 from namiar.services import Services
 from namiar.settings import Settings
+from namiar.workspace.service import delete_expired_edits
 
 logger = structlog.get_logger()
 
@@ -103,7 +104,11 @@ class DailyJob:
                 )
             )
 
-        for delete_rows in (delete_expired_rows, delete_expired_matching_rows):
+        for delete_rows in (
+            delete_expired_rows,
+            delete_expired_edits,
+            delete_expired_matching_rows,
+        ):
             async with self._session_factory.begin() as session:
                 await delete_rows(session)
 

@@ -1,18 +1,16 @@
-"""Loads the accounts that matching has work for."""
+"""Loads profiles with their matching state."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from namiar.accounts.models import User
 from namiar.matching.models import MatchingState
 from namiar.profiles.models import CompanyProfile
 from namiar.relevance.candidates import MatchingProfile
-
-_MATCHED_REVISION = func.coalesce(MatchingState.matched_revision, 0)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -25,35 +23,32 @@ class MatchingAccount:
     check_request_count: int
 
 
+async def list_profile_user_ids(
+    session: AsyncSession, *, after_user_id: UUID, limit: int
+) -> Sequence[UUID]:
+    """Return a keyset page. With a join, PostgreSQL would rescan the joined tables for each."""
+    user_ids = await session.scalars(
+        select(CompanyProfile.user_id)
+        .where(CompanyProfile.user_id > after_user_id)
+        .order_by(CompanyProfile.user_id)
+        .limit(limit)
+    )
+    return user_ids.all()
+
+
 async def load_accounts(
     session: AsyncSession, *, user_ids: Sequence[UUID]
-) -> list[MatchingAccount]:
-    return await _load_accounts(session, User.id.in_(user_ids), limit=len(user_ids))
-
-
-async def load_outdated_accounts(
-    session: AsyncSession, *, latest_revision: int, after_user_id: UUID, limit: int
-) -> list[MatchingAccount]:
-    """Return a page, ordered by id, of the accounts whose watermark is below `latest_revision`."""
-    condition = (User.id > after_user_id) & (latest_revision > _MATCHED_REVISION)
-    return await _load_accounts(session, condition, limit=limit)
-
-
-async def _load_accounts(
-    session: AsyncSession, condition: ColumnElement[bool], *, limit: int
 ) -> list[MatchingAccount]:
     rows = await session.execute(
         select(
             CompanyProfile,
             User.language,
-            _MATCHED_REVISION,
+            func.coalesce(MatchingState.matched_revision, 0),
             func.coalesce(MatchingState.check_request_count, 0),
         )
         .join_from(User, CompanyProfile)
         .outerjoin(MatchingState, MatchingState.user_id == User.id)
-        .where(condition)
-        .order_by(User.id)
-        .limit(limit)
+        .where(User.id.in_(user_ids))
     )
     return [
         MatchingAccount(

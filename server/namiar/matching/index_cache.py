@@ -1,6 +1,7 @@
 """Keeps a `TenderIndex` of the open tenders in the memory of an API or worker process."""
 
 import asyncio
+import gc
 from bisect import bisect_right
 from dataclasses import dataclass
 from functools import cached_property
@@ -93,6 +94,10 @@ class OpenTenderIndexCache:
                 tenders, revisions_by_id = await self._load_tenders()
                 index = await asyncio.to_thread(TenderIndex, tenders)
                 self._cached = OpenTenders(index, revisions_by_id)
+                # A full garbage collection that traverses the index pauses the process for about
+                # 300 ms. A frozen index is skipped, and reference counting still frees it.
+                gc.collect()
+                gc.freeze()
 
     async def _refresh_periodically(self) -> None:
         """Debounce rebuilds, which take seconds: an import commits its pages one at a time."""

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from namiar.database import SessionFactory
-from namiar.matching.accounts import MatchingAccount, load_outdated_accounts
+from namiar.matching.accounts import MatchingAccount, list_profile_user_ids, load_accounts
 from namiar.matching.index_cache import OpenTenders
 from namiar.matching.plan_refresh import PlanRefresher
 from namiar.matching.push_queue import queue_pushes
@@ -48,9 +48,18 @@ class Matcher:
     async def match_outdated_accounts(self) -> None:
         """Match every account that has open tenders above its watermark."""
         after_user_id = UUID(int=0)
-        while accounts := await self._load_batch(after_user_id):
-            await self.match_accounts(accounts)
-            after_user_id = accounts[-1].user_id
+        latest_revision = self._open_tenders.latest_revision
+        while True:
+            async with self._session_factory() as session:
+                user_ids = await list_profile_user_ids(
+                    session, after_user_id=after_user_id, limit=ACCOUNTS_PER_BATCH
+                )
+                if not user_ids:
+                    return
+                accounts = await load_accounts(session, user_ids=user_ids)
+            if outdated := [item for item in accounts if item.matched_revision < latest_revision]:
+                await self.match_accounts(outdated)
+            after_user_id = user_ids[-1]
 
     async def match_accounts(self, accounts: Sequence[MatchingAccount]) -> None:
         results = await self._scorer.score_accounts(accounts)
@@ -69,12 +78,3 @@ class Matcher:
             f"{outcome}_profile_count": self.outcome_counts[outcome] for outcome in ScoringOutcome
         }
         return {**profile_counts, "visible_match_count": self._visible_match_count}
-
-    async def _load_batch(self, after_user_id: UUID) -> list[MatchingAccount]:
-        async with self._session_factory() as session:
-            return await load_outdated_accounts(
-                session,
-                latest_revision=self._open_tenders.latest_revision,
-                after_user_id=after_user_id,
-                limit=ACCOUNTS_PER_BATCH,
-            )

@@ -79,9 +79,12 @@ class MatchPush(Base):
     """The current daily run's push notification for one account (a transactional outbox)."""
 
     __tablename__ = "match_pushes"
+    __table_args__ = (
+        Index("ix_match_pushes_unclaimed", "user_id", postgresql_where=text("NOT is_claimed")),
+    )
 
     user_id: Mapped[UUID] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
     )
     match_count: Mapped[int]
-    is_claimed: Mapped[bool] = mapped_column(default=False, index=True)
+    is_claimed: Mapped[bool] = mapped_column(default=False)

@@ -45,12 +45,13 @@ async def delete_free_plan_pushes(session: AsyncSession) -> None:
 
 async def claim_pushes(session: AsyncSession, *, limit: int) -> list[ClaimedPush]:
     """Mark up to `limit` pushes as claimed. The caller commits before it sends them."""
+    language = select(User.language).where(User.id == MatchPush.user_id).scalar_subquery()
     rows = await session.execute(
-        select(MatchPush.user_id, User.language, MatchPush.match_count)
-        .join(User)
+        select(MatchPush.user_id, language, MatchPush.match_count)
         .where(~MatchPush.is_claimed)
+        .order_by(MatchPush.user_id)
         .limit(limit)
-        .with_for_update(of=MatchPush, skip_locked=True)
+        .with_for_update(skip_locked=True)
     )
     pushes = [ClaimedPush(*row) for row in rows]
     user_ids = [push.user_id for push in pushes]

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Subquery, func, select, update
+from sqlalchemy import Subquery, bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -19,15 +19,21 @@ from namiar.plans.limits import FREE_DAILY_MATCH_LIMIT
 from namiar.plans.models import CachedEntitlement
 from namiar.tenders.models import Tender
 
+_LOCK_STATEMENT = (
+    select(User.id)
+    .where(User.id.in_(bindparam("user_ids", expanding=True)))
+    .order_by(User.id)
+    .with_for_update(key_share=True)
+)
+
 
 async def lock_accounts(session: AsyncSession, *, user_ids: Sequence[UUID]) -> Sequence[UUID]:
     """Lock the accounts until `session` commits, and return the ids that still exist.
 
-    Every writer of an account's matches, quota or matching state takes this lock first. It also
-    blocks the account's deletion. The fixed order prevents deadlocks.
+    It serialises changes to an account's matches, quota and matching state, and blocks the
+    account's deletion. The fixed order prevents deadlocks.
     """
-    statement = select(User.id).where(User.id.in_(user_ids)).order_by(User.id)
-    return (await session.scalars(statement.with_for_update(key_share=True))).all()
+    return (await session.scalars(_LOCK_STATEMENT, {"user_ids": user_ids})).all()
 
 
 async def reveal_hidden_matches(session: AsyncSession, *, user_ids: Sequence[UUID]) -> None:

@@ -1,6 +1,7 @@
+from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import case, exists, func, select
+from sqlalchemy import BindParameter, Executable, bindparam, case, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from namiar.accounts.models import User
@@ -12,10 +13,10 @@ from namiar.plans.models import CachedEntitlement
 from namiar.tenders.models import Tender
 
 
-async def load_match_status(session: AsyncSession, *, user_id: UUID) -> MatchStatus:
-    """Read every field in one statement, so that a finished check never shows earlier counts."""
-    now = get_current_time()
-    today = get_warsaw_date(now)
+def _build_status_statement() -> Executable:
+    user_id: BindParameter[UUID] = bindparam("user_id")
+    now: BindParameter[datetime] = bindparam("now")
+    today: BindParameter[date] = bindparam("today")
     is_standard = CachedEntitlement.is_standard_at(now)
     hidden_count = (
         select(func.count())
@@ -26,7 +27,7 @@ async def load_match_status(session: AsyncSession, *, user_id: UUID) -> MatchSta
     checked_tender_count = case(
         (exists(Tender.id), func.coalesce(MatchingState.checked_tender_count, 0))
     )
-    statement = (
+    return (
         select(
             func.coalesce(DailyQuota.used, 0).label("visible_count"),
             hidden_count.label("hidden_count"),
@@ -41,4 +42,17 @@ async def load_match_status(session: AsyncSession, *, user_id: UUID) -> MatchSta
         .outerjoin(CachedEntitlement, CachedEntitlement.user_id == User.id)
         .where(User.id == user_id)
     )
-    return MatchStatus(quota_date=today, **(await session.execute(statement)).mappings().one())
+
+
+# Built once, because the app requests the status on every return to the foreground.
+_STATUS_STATEMENT = _build_status_statement()
+
+
+async def load_match_status(session: AsyncSession, *, user_id: UUID) -> MatchStatus:
+    """Read every field in one statement, so that a finished check never shows earlier counts."""
+    now = get_current_time()
+    today = get_warsaw_date(now)
+    rows = await session.execute(
+        _STATUS_STATEMENT, {"user_id": user_id, "now": now, "today": today}
+    )
+    return MatchStatus(quota_date=today, **rows.mappings().one())

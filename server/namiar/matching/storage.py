@@ -141,12 +141,12 @@ def _get_next_state(
 
 
 async def _update_states(session: AsyncSession, *, next_states: Sequence[_StateColumns]) -> None:
-    rows = unnest_rows(
-        [getattr(MatchingState, name) for name in _StateColumns._fields], next_states
-    )
+    column_names = _StateColumns._fields
+    rows = unnest_rows([getattr(MatchingState, name) for name in column_names], next_states)
+    assignments = {name: rows.c[name] for name in column_names if name != "user_id"}
     await session.execute(
         update(MatchingState)
         .where(MatchingState.user_id == rows.c.user_id)
-        .values({**rows.c, "is_check_queued": False})
+        .values(is_check_queued=False, **assignments)
         .execution_options(synchronize_session=False)
     )

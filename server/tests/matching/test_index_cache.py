@@ -1,5 +1,6 @@
 import asyncio
 import threading
+import weakref
 from datetime import timedelta
 
 import pytest
@@ -34,6 +35,16 @@ async def test_import_of_closed_tenders_does_not_rebuild_the_index(index_cache, 
     await index_cache.refresh_index()
 
     assert await index_cache.get_index() is index
+
+
+async def test_replaced_index_is_freed(index_cache, session):
+    await create_tender(session)
+    first_index_reference = weakref.ref(await index_cache.get_index())
+    await create_tender(session)
+
+    await index_cache.refresh_index()
+
+    assert first_index_reference() is None
 
 
 async def test_index_is_refreshed_in_the_background(index_cache, session, monkeypatch):

@@ -332,7 +332,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_match_pushes")),
     )
     op.create_index(
-        op.f("ix_match_pushes_is_claimed"), "match_pushes", ["is_claimed"], unique=False
+        "ix_match_pushes_unclaimed",
+        "match_pushes",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_claimed"),
     )
     op.create_table(
         "matches",
@@ -580,7 +584,11 @@ def downgrade() -> None:
         "ix_matches_hidden", table_name="matches", postgresql_where=sa.text("NOT visible")
     )
     op.drop_table("matches")
-    op.drop_index(op.f("ix_match_pushes_is_claimed"), table_name="match_pushes")
+    op.drop_index(
+        "ix_match_pushes_unclaimed",
+        table_name="match_pushes",
+        postgresql_where=sa.text("NOT is_claimed"),
+    )
     op.drop_table("match_pushes")
     op.drop_table("explanations")
     op.drop_table("explanation_quotas")
