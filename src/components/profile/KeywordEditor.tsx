@@ -26,7 +26,9 @@ export function KeywordEditor({ name, proposals = [] }: KeywordEditorProps): Rea
     fieldState,
   } = useController<ProfileForm, typeof name>({ name });
   const { accepted, draft } = value;
-  const [mode, setMode] = useState<'closed' | 'typing' | 'submitted'>('closed');
+  const [mode, setMode] = useState<'closed' | 'typing' | 'submitted'>(
+    draft === '' ? 'closed' : 'typing',
+  );
 
   const isErrorShown = mode === 'submitted' || fieldState.invalid;
   const error = isErrorShown ? addKeywords(accepted, draft).errors[0] : undefined;
