@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { AppText } from '../components/AppText';
@@ -28,9 +28,11 @@ export function ThresholdScreen({ navigation }: ScreenProps<'Threshold'>): React
     resolver: zodResolver(thresholdSchema),
     defaultValues: { amount: profile ? formatNumber(locale, profile.smallFirmThresholdPln) : '' },
   });
-  const saveThreshold = handleSubmit(({ amount }) =>
-    save.mutate(amount, { onSuccess: () => navigation.goBack() }),
-  );
+  const saveThreshold = handleSubmit(({ amount }) => save.mutate(amount));
+
+  useEffect(() => {
+    if (save.isSuccess) navigation.goBack();
+  }, [save.isSuccess, navigation]);
 
   return (
     <ScrollScreen
@@ -64,7 +66,7 @@ export function ThresholdScreen({ navigation }: ScreenProps<'Threshold'>): React
           />
         ))}
       </ChipGroup>
-      <DiscardGuard hasUnsavedInput={formState.isDirty && !save.isPending && !save.isSuccess} />
+      <DiscardGuard hasUnsavedInput={formState.isDirty && !save.isSuccess} />
     </ScrollScreen>
   );
 }

@@ -41,15 +41,16 @@ export function useProfileForm(): ProfileFormState {
     [form],
   );
 
+  // An effect runs after the render that switches the discard guard off.
+  useEffect(() => {
+    if (save.isSuccess) navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Matches' }));
+  }, [save.isSuccess, navigation]);
+
   return {
     form,
-    hasUnsavedInput: form.formState.isDirty && !save.isPending && !save.isSuccess,
+    hasUnsavedInput: form.formState.isDirty && !save.isSuccess,
     isSaving: save.isPending,
     saveError: save.error,
-    saveProfile: form.handleSubmit((values) =>
-      save.mutate(createProfileInput(values), {
-        onSuccess: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Matches' })),
-      }),
-    ),
+    saveProfile: form.handleSubmit((values) => save.mutate(createProfileInput(values))),
   };
 }
