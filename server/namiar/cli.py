@@ -9,6 +9,7 @@ from typing import Annotated, Protocol
 
 import typer
 import uvicorn
+from rich.console import Console
 from rich.progress import MofNCompleteColumn, Progress, TextColumn
 
 from namiar.ai.client import AiError
@@ -82,7 +83,7 @@ def serve_api(
 
 @cli.command("worker")
 def run_worker() -> None:
-    """Run the daily job at 06:00 Europe/Warsaw, and profile checks."""
+    """Run the 06:00 daily job and the profile checks."""
     settings = _load_checked_settings()
     log_unconfigured_services(settings)
     # On SIGINT, `asyncio.run` cancels its task and then raises `KeyboardInterrupt`.
@@ -157,6 +158,7 @@ async def _import_with_progress_bar(
         *Progress.get_default_columns(),
         MofNCompleteColumn(),
         TextColumn("days, {task.fields[notice_count]} notices"),
+        console=Console(stderr=True),
     )
     task_id = progress_bar.add_task("Importing", total=None, notice_count=0)
 
@@ -173,6 +175,8 @@ async def _import_with_progress_bar(
         open_services(settings, session_factory) as services,
     ):
         with progress_bar:
+            # Rich has replaced `sys.stderr` with a stream that prints above the bar.
+            configure_logging()
             return await importer.import_notices(
                 session_factory=session_factory,
                 bulletin_client=services.bulletin_client,

@@ -6,8 +6,6 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from psycopg.errors import ForeignKeyViolation
-from sqlalchemy.exc import IntegrityError
 from starlette.exceptions import HTTPException
 
 from namiar.database import DATABASE_UNAVAILABLE_ERRORS
@@ -24,7 +22,6 @@ ERROR_CODES_BY_STATUS: dict[int, ErrorCode] = {
     HTTPStatus.METHOD_NOT_ALLOWED: ErrorCode.METHOD_NOT_ALLOWED,
     HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ErrorCode.BODY_TOO_LARGE,
 }
-ACCOUNT_FOREIGN_KEY_SUFFIXES = ("_user_id", "_session_id")
 
 logger = structlog.get_logger(__name__)
 
@@ -33,7 +30,6 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(DomainError)(_handle_domain_error)
     app.exception_handler(RequestValidationError)(_handle_validation_error)
     app.exception_handler(HTTPException)(_handle_http_exception)
-    app.exception_handler(IntegrityError)(_handle_integrity_error)
     for error_type in DATABASE_UNAVAILABLE_ERRORS:
         app.exception_handler(error_type)(_handle_database_error)
 
@@ -66,15 +62,6 @@ async def _handle_http_exception(request: Request, error: HTTPException) -> JSON
     response = build_error_response(code, error.detail)
     response.headers.update(error.headers or {})
     return response
-
-
-async def _handle_integrity_error(request: Request, error: IntegrityError) -> JSONResponse:
-    """Refuse a request whose account or session was deleted after its authentication."""
-    if isinstance(error.orig, ForeignKeyViolation):
-        constraint_name = error.orig.diag.constraint_name or ""
-        if constraint_name.endswith(ACCOUNT_FOREIGN_KEY_SUFFIXES):
-            return build_error_response(ErrorCode.UNAUTHENTICATED, "token is revoked")
-    raise error
 
 
 async def _handle_database_error(request: Request, error: Exception) -> JSONResponse:

@@ -16,14 +16,12 @@ class SmtpServer:
         self.port = None
         self.replies = {}
         self.is_unresponsive = False
-        self.connection_count = 0
         self.credentials = []
         self.recipients = []
         self.messages = []
         self._starttls_context = starttls_context
 
     async def handle_connection(self, reader, writer):
-        self.connection_count += 1
         with suppress(OSError):
             if self.is_unresponsive:
                 await reader.read()

@@ -121,7 +121,8 @@ async def delete_account(session: AsyncSession, *, user: User) -> None:
     """Delete the rows that name the e-mail address. All other rows cascade from `users`."""
     # Consuming a link also locks `magic_links` before `users`. The same order prevents a deadlock.
     await session.execute(delete(MagicLink).where(MagicLink.email == user.email))
-    await lock_user(session, email=user.email)
+    # Not the weaker lock of `lock_user`: upgrading it for the DELETE can deadlock with a writer.
+    await session.execute(select(User.id).where(User.id == user.id).with_for_update())
     await session.execute(delete(RateLimitCounter).where(RateLimitCounter.email == user.email))
     await revoke_all_sessions(session, user_id=user.id)
     await session.execute(delete(User).where(User.id == user.id))

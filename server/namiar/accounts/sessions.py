@@ -80,11 +80,6 @@ def decode_token(token: str, *, settings: Settings) -> TokenClaims:
     )
 
 
-async def authenticate_token(session: AsyncSession, *, token: str, settings: Settings) -> Principal:
-    claims = decode_token(token, settings=settings)
-    return await load_principal(session, session_id=claims.session_id)
-
-
 async def load_principal(session: AsyncSession, *, session_id: UUID) -> Principal:
     """Raise `unauthenticated` when the session `session_id` is revoked."""
     row = (await session.execute(_SELECT_PRINCIPAL, {"session_id": session_id})).one_or_none()

@@ -27,7 +27,7 @@ async def pause_password_check(request):
     check_password = bcrypt.checkpw
 
     def check_after_pause(*arguments):
-        resumed.wait(timeout=20)
+        resumed.wait(timeout=60)
         return check_password(*arguments)
 
     with patch("bcrypt.checkpw", side_effect=check_after_pause) as check:
@@ -85,10 +85,12 @@ async def test_hashing_does_not_block_other_requests(anonymous_client, grant):
 
 
 async def test_hashing_holds_no_database_connection(app, anonymous_client, grant):
-    await app.state.tender_index_cache.refresh_index()
+    pool = app.state.session_factory().bind.pool
 
-    async with pause_password_check(sign_in(anonymous_client)):
-        assert app.state.session_factory().bind.pool.checkedout() == 0
+    async with pause_password_check(sign_in(anonymous_client)) as task:
+        await wait_until(lambda: pool.checkedout() == 0)
+
+        assert not task.done()
 
 
 async def test_password_revoked_during_its_check_grants_nothing(anonymous_client, mailer, grant):

@@ -1,5 +1,3 @@
-import asyncio
-
 import pytest
 
 from namiar.notifications.smtp import SmtpMailer
@@ -32,13 +30,12 @@ async def test_unresponsive_mail_server_gives_503(anonymous_client, smtp_server)
     assert get_error(await request_link(anonymous_client)) == (503, "mail_unavailable")
 
 
-async def test_sending_holds_no_database_connection(app, anonymous_client, smtp_server):
-    await app.state.tender_index_cache.refresh_index()
-    smtp_server.is_unresponsive = True
-    task = asyncio.create_task(request_link(anonymous_client))
-    await wait_until(lambda: smtp_server.connection_count)
+async def test_sending_holds_no_database_connection(app, anonymous_client, mailer, monkeypatch):
+    pool = app.state.session_factory().bind.pool
 
-    connection_count = app.state.session_factory().bind.pool.checkedout()
-    await task
+    async def wait_for_idle_pool(message):
+        await wait_until(lambda: pool.checkedout() == 0)
 
-    assert connection_count == 0
+    monkeypatch.setattr(mailer, "send_message", wait_for_idle_pool)
+
+    assert (await request_link(anonymous_client)).status_code == 204

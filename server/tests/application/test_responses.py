@@ -1,12 +1,7 @@
 import json
 
 import pytest
-from sqlalchemy import delete
 
-from namiar.accounts.dependencies import CurrentUser
-from namiar.accounts.models import User
-from namiar.accounts.sessions import create_user_session
-from namiar.dependencies import SessionDependency
 from tests.accounts.requests import get_error
 
 
@@ -78,15 +73,6 @@ async def test_request_is_logged_as_json_with_its_route(anonymous_client, log_st
         "status_code": 401,
     }
     assert parse_log(log_stream)[-1].items() >= expected_fields.items()
-
-
-async def test_write_for_an_account_deleted_after_authentication_gives_401(app, client):
-    @app.post("/late-write")
-    async def write_after_deletion(user: CurrentUser, session: SessionDependency):
-        await session.execute(delete(User))
-        await create_user_session(session, user_id=user.id)
-
-    assert get_error(await client.post("/late-write")) == (401, "unauthenticated")
 
 
 async def test_large_response_is_compressed(anonymous_client):
