@@ -23,7 +23,9 @@ export function useChangePassword(): UseMutationResult<void, Error, PasswordChan
   const { api } = useAccountRuntime();
   const { sessionManager } = useAppRuntime();
   return useMutation({
-    mutationFn: async (change) => sessionManager.startSession(await api.changePassword(change)),
+    mutationFn: async (change) => {
+      await sessionManager.startSession(() => api.changePassword(change));
+    },
   });
 }
 

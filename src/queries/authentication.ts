@@ -13,11 +13,11 @@ export function useAuthenticate(
   const { language } = useLocale();
   return useMutation({
     async mutationFn(credentials) {
-      const grant =
+      await sessionManager.startSession(() =>
         mode === 'signIn'
-          ? await sessionManager.publicApi.signIn(credentials)
-          : await sessionManager.publicApi.signUp({ ...credentials, language });
-      await sessionManager.startSession(grant);
+          ? sessionManager.publicApi.signIn(credentials)
+          : sessionManager.publicApi.signUp({ ...credentials, language }),
+      );
     },
   });
 }
@@ -32,8 +32,9 @@ export function useConsumeMagicLink(): UseMutationResult<void, Error, string> {
   const { sessionManager, status } = useAppRuntime();
   return useMutation({
     async mutationFn(token) {
-      const grant = await sessionManager.publicApi.consumeMagicLink({ token });
-      await sessionManager.startSession(grant);
+      const grant = await sessionManager.startSession(() =>
+        sessionManager.publicApi.consumeMagicLink({ token }),
+      );
       if (grant.passwordRevoked) status.setState({ passwordPrompt: 'revoked' });
       else if (grant.account.hasPassword) status.setState({ passwordPrompt: 'resettable' });
     },

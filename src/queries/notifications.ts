@@ -7,6 +7,7 @@ import {
   usePreference,
 } from '../runtime/contexts';
 import { queryKeys } from '../runtime/queryKeys';
+import { updateQueryData } from '../runtime/updateQueryData';
 import type { NotificationPermission } from '../services/deviceServices';
 
 import { usePlanQuery } from './account';
@@ -26,7 +27,8 @@ export function useRequestPermission(): () => Promise<void> {
   const permission = usePermissionQuery().data;
   return async () => {
     if (permission !== 'undetermined') return;
-    queryClient.setQueryData(
+    updateQueryData(
+      queryClient,
       [queryKeys.permission],
       await notificationScheduler.requestPermission(),
     );
@@ -44,8 +46,8 @@ export function useIsPushActive(): boolean {
 }
 
 /**
- * Keeps the server's push registration of this session current. It is a query because both
- * requests are idempotent and each synchronization must repeat them: device tokens rotate.
+ * Keeps the server's push registration of this session current. It is a query because each
+ * synchronization must repeat a registration (device tokens rotate) and a failed removal.
  */
 export function usePushRegistrationQuery(): UseQueryResult<boolean> {
   const { api } = useAccountRuntime();
@@ -55,12 +57,16 @@ export function usePushRegistrationQuery(): UseQueryResult<boolean> {
   const isPushActive = useIsPushActive();
   return useQuery({
     queryKey: [queryKeys.pushRegistration, token, isPushActive],
-    async queryFn() {
-      if (isPushActive)
-        await api.registerPushDevice(await notificationScheduler.getPushRegistration());
-      else await api.unregisterPushDevice();
+    async queryFn({ signal }) {
+      if (isPushActive) {
+        const registration = await notificationScheduler.getPushRegistration();
+        // The user may have turned pushes off while the system was fetching the device token.
+        if (!signal.aborted) await api.registerPushDevice(registration);
+      } else {
+        await api.unregisterPushDevice();
+      }
       return isPushActive;
     },
-    enabled: isPushActive || !isPushEnabled,
+    enabled: ({ state }) => isPushActive || (!isPushEnabled && state.data === undefined),
   });
 }

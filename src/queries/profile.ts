@@ -18,6 +18,7 @@ import { useDebouncedText } from '../hooks/useDebouncedText';
 import { useAccountRuntime } from '../runtime/contexts';
 import { queryKeys } from '../runtime/queryKeys';
 import { refetchQueries } from '../runtime/refetchQueries';
+import { updateQueryData } from '../runtime/updateQueryData';
 
 export function useProfileQuery(): UseQueryResult<Profile | null> {
   const { api } = useAccountRuntime();
@@ -29,7 +30,7 @@ export function useSaveProfile(): UseMutationResult<Profile, Error, ProfileInput
   return useMutation({
     mutationFn: (input) => api.saveProfile(input),
     async onSuccess(profile) {
-      queryClient.setQueryData([queryKeys.profile], profile);
+      updateQueryData(queryClient, [queryKeys.profile], profile);
       await refetchQueries(queryClient, [queryKeys.matches]);
     },
   });
@@ -39,7 +40,7 @@ export function useChangeThreshold(): UseMutationResult<Profile, Error, number> 
   const { api, queryClient } = useAccountRuntime();
   return useMutation({
     mutationFn: (smallFirmThresholdPln) => api.changeThreshold({ smallFirmThresholdPln }),
-    onSuccess: (profile) => queryClient.setQueryData([queryKeys.profile], profile),
+    onSuccess: (profile) => updateQueryData(queryClient, [queryKeys.profile], profile),
   });
 }
 

@@ -9,6 +9,7 @@ import type {
 import { useAccountRuntime } from '../runtime/contexts';
 import { queryKeys } from '../runtime/queryKeys';
 import { refetchQueries } from '../runtime/refetchQueries';
+import { updateQueryData } from '../runtime/updateQueryData';
 import type { ApiClient } from '../services/api/ApiClient';
 
 import { useLoadedMatches } from './matches';
@@ -44,15 +45,15 @@ export function useExplanationQuery(tender: TenderDetail): UseQueryResult<Tender
   const { api, queryClient } = useAccountRuntime();
   const { tenderId, revision } = tender;
   return useQuery({
-    queryKey: [queryKeys.explanation, tenderId, revision],
+    // After a language change the detail has the same revision, and another explanation or none.
+    queryKey: [queryKeys.explanation, tenderId, revision, tender.explanation],
     async queryFn() {
       const explanation = await api.explainTender(tenderId);
-      queryClient.setQueryData<TenderDetail>(
-        [queryKeys.tender, tenderId],
-        (detail) => detail && { ...detail, explanation },
-      );
       // The server has added the explanation's items to the checklist.
       await refetchQueries(queryClient, [queryKeys.workspace]);
+      updateQueryData<TenderDetail>(queryClient, [queryKeys.tender, tenderId], (detail) =>
+        detail?.revision === revision ? { ...detail, explanation } : undefined,
+      );
       return explanation;
     },
     initialData: tender.explanation ?? undefined,

@@ -16,6 +16,7 @@ import { refetchQueries } from './refetchQueries';
 export class EditSender {
   private isSending = false;
   private isStopped = false;
+  private latestSend = Promise.resolve();
 
   constructor(
     private readonly api: Pick<ApiClient, 'applyEdits'>,
@@ -29,8 +30,18 @@ export class EditSender {
     void this.sendPendingEdits();
   }
 
-  async sendPendingEdits(): Promise<void> {
-    if (this.isSending) return;
+  /** Resolves when the queue is empty or a request has failed. */
+  sendPendingEdits(): Promise<void> {
+    if (!this.isSending) this.latestSend = this.sendBatches();
+    return this.latestSend;
+  }
+
+  /** Later edits are still queued, and are sent after the account's next sign-in. */
+  stopSending(): void {
+    this.isStopped = true;
+  }
+
+  private async sendBatches(): Promise<void> {
     this.isSending = true;
     try {
       while (!this.isStopped && this.queue.getState().pendingEdits.length > 0) {
@@ -42,11 +53,6 @@ export class EditSender {
     } finally {
       this.isSending = false;
     }
-  }
-
-  /** Later edits are still queued, and are sent after the account's next sign-in. */
-  stopSending(): void {
-    this.isStopped = true;
   }
 
   private async sendBatch(edits: WorkspaceEdit[]): Promise<void> {

@@ -10,7 +10,6 @@ import { queryKeys } from './queryKeys';
 
 // A release that changes a cached API shape increases this, and the app downloads the data again.
 const CACHE_VERSION = '1';
-const STALE_TIME_MS = 60_000;
 
 const PERSISTED_KEYS: unknown[] = [
   queryKeys.account,
@@ -24,14 +23,14 @@ const PERSISTED_KEYS: unknown[] = [
 ];
 
 export function createQueryClient(): QueryClient {
-  // Requests fail at once when offline, so that screens can say so. `useSynchronization` decides
-  // when they are repeated.
+  // Requests fail at once when offline, so that screens can say so. Data does not become stale with
+  // time: `useSynchronization` and live events invalidate it.
   const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
         networkMode: 'always',
         retry: false,
-        staleTime: STALE_TIME_MS,
+        staleTime: Infinity,
         gcTime: 0,
         refetchOnWindowFocus: false,
       },
@@ -59,7 +58,6 @@ export async function loadQueryCache(
     maxAge: Infinity,
   });
   await persister.restoreQueries(queryClient).catch(logCacheError);
-  await queryClient.invalidateQueries();
 
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
     if (!PERSISTED_KEYS.includes(event.query.queryKey[0])) return;

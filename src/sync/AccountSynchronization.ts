@@ -3,14 +3,12 @@ import { usePushRegistrationQuery } from '../queries/notifications';
 import { useAccountLanguage } from './useAccountLanguage';
 import { useDependentRefetches } from './useDependentRefetches';
 import { useDetailCache } from './useDetailCache';
-import { useLiveEvents } from './useLiveEvents';
 import { useScheduledReminders } from './useScheduledReminders';
 import { useSynchronization } from './useSynchronization';
 
 /** Runs the background work of a signed-in account. */
 export function AccountSynchronization(): null {
   useSynchronization();
-  useLiveEvents();
   useDependentRefetches();
   useDetailCache();
   useScheduledReminders();

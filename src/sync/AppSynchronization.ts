@@ -2,20 +2,15 @@ import { useEffect } from 'react';
 
 import { useAppRuntime, useAuthentication } from '../runtime/contexts';
 
+import { useConnectivityListener } from './useConnectivityListener';
 import { useRetryTriggers } from './useRetryTriggers';
 
 /** Runs the background work that needs no signed-in account. */
 export function AppSynchronization(): null {
-  const { services, status, sessionManager } = useAppRuntime();
+  const { status, sessionManager } = useAppRuntime();
   const { tokensToRevoke } = useAuthentication();
 
-  useEffect(
-    () =>
-      services.deviceEvents.subscribeToConnectivity((isConnected) =>
-        status.setState({ isOffline: !isConnected }),
-      ),
-    [services, status],
-  );
+  useConnectivityListener((isConnected) => status.setState({ isOffline: !isConnected }));
 
   useEffect(() => void sessionManager.revokePendingTokens(), [sessionManager]);
   useRetryTriggers(() => void sessionManager.revokePendingTokens(), tokensToRevoke.length > 0);

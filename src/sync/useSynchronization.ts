@@ -1,26 +1,25 @@
-import { useEffect } from 'react';
+import { useEffect, useReducer } from 'react';
 
 import type { AccountRuntime } from '../runtime/accountRuntime';
 import { useAccountRuntime, useEditQueue, useStatus } from '../runtime/contexts';
 
+import { DEFERRED_KEYS, IMMEDIATE_KEYS, refreshQueries } from './refreshQueries';
+import { useLiveEvents } from './useLiveEvents';
 import { useRetryTriggers } from './useRetryTriggers';
 
 /** Sends the queued edits and refetches everything that is on screen. */
-export async function synchronizeAccount({
-  editSender,
-  queryClient,
-}: AccountRuntime): Promise<void> {
-  await Promise.all([
-    editSender.sendPendingEdits(),
-    queryClient.invalidateQueries({}, { cancelRefetch: false }),
-  ]);
+export function synchronizeAccount(runtime: AccountRuntime): Promise<void> {
+  return refreshQueries(runtime, [...IMMEDIATE_KEYS, ...DEFERRED_KEYS]);
 }
 
+/** Synchronizes at start, on foreground, on reconnection, and periodically after a failure. */
 export function useSynchronization(): void {
   const runtime = useAccountRuntime();
   const isOffline = useStatus('isOffline');
   const { pendingEdits } = useEditQueue();
+  const [attemptCount, startAttempt] = useReducer((count) => count + 1, 1);
 
-  useEffect(() => void runtime.editSender.sendPendingEdits(), [runtime]);
-  useRetryTriggers(() => void synchronizeAccount(runtime), isOffline || pendingEdits.length > 0);
+  useRetryTriggers(startAttempt, isOffline || pendingEdits.length > 0);
+  useEffect(() => void refreshQueries(runtime, IMMEDIATE_KEYS), [runtime, attemptCount]);
+  useLiveEvents(attemptCount);
 }

@@ -1,6 +1,7 @@
 import createClient, { type Client } from 'openapi-fetch';
 
 import type * as Api from '../../domain/api.generated';
+import { createTaskQueue } from '../createTaskQueue';
 
 import { createRequestSender, type RequestSender, type TransportCallbacks } from './transport';
 
@@ -11,6 +12,8 @@ const MODEL_REQUEST = { timeoutMs: 25_000 };
 export class ApiClient {
   private readonly http: Client<Api.paths>;
   private readonly sendRequest: RequestSender;
+  // A registration and its removal must reach the server in order.
+  private readonly enqueuePushRequest = createTaskQueue();
 
   constructor(baseUrl: string, callbacks: TransportCallbacks) {
     this.http = createClient<Api.paths>({ baseUrl });
@@ -58,11 +61,15 @@ export class ApiClient {
   }
 
   registerPushDevice(body: Api.PushRegistration): Promise<void> {
-    return this.sendRequest((init) => this.http.PUT('/push-device', { ...init, body }));
+    return this.enqueuePushRequest(() =>
+      this.sendRequest((init) => this.http.PUT('/push-device', { ...init, body })),
+    );
   }
 
   unregisterPushDevice(): Promise<void> {
-    return this.sendRequest((init) => this.http.DELETE('/push-device', init));
+    return this.enqueuePushRequest(() =>
+      this.sendRequest((init) => this.http.DELETE('/push-device', init)),
+    );
   }
 
   getProfile(): Promise<Api.Profile | null> {
