@@ -10,6 +10,7 @@ from namiar.text import fold_text
 
 # "sieci wodociągowe i kanalizacyjne" contains the term "sieć kanalizacyjna".
 _TERM_MAX_GAP = 1
+_GENERAL_KEYWORD_COUNT = 2
 
 
 @dataclass(frozen=True, eq=False)
@@ -18,6 +19,11 @@ class Topic:
     activities: frozenset[Activity]
     cpv_codes: tuple[str, ...]
     keywords: tuple[str, ...]
+
+    @property
+    def general_keywords(self) -> tuple[str, ...]:
+        """The keywords that name the whole trade. Each of the others may name a speciality."""
+        return self.keywords[:_GENERAL_KEYWORD_COUNT]
 
 
 @dataclass(frozen=True, eq=False)

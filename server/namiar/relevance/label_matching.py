@@ -1,13 +1,13 @@
-"""Finds the CPV category that a sentence names, for words that the glossary lacks."""
+"""Finds the CPV category that a phrase names."""
 
 import re
+from collections import defaultdict
 from collections.abc import Collection
-from collections.abc import Set as AbstractSet
 
 from namiar.cpv.vocabulary import CATEGORIES_BY_DIGITS, CpvCategory
 from namiar.language import Language
 from namiar.relevance.cpv_tree import get_order_type
-from namiar.relevance.words import WORD_LISTS
+from namiar.relevance.words import WORD_LISTS, Activity
 from namiar.tenders.facts import OrderType
 
 _KEYWORD_MAX_WORD_COUNT = 4
@@ -18,37 +18,49 @@ _NOUNS_BY_LABEL_START = {
     "usługi w zakresie napraw i konserwacji ": "naprawa ",
     "usługi instalowania ": "montaż ",
 }
-
-
-def _list_specific_stems(label: str, language: Language) -> tuple[str, ...]:
-    return tuple(word.stem for word in WORD_LISTS[language].split_text(label) if word.is_specific)
-
+# The most likely order type is first.
+_ORDER_TYPES_BY_ACTIVITY = {
+    Activity.SUPPLY: [OrderType.SUPPLIES],
+    Activity.BUILD: [OrderType.WORKS, OrderType.SUPPLIES],
+    Activity.MAINTAIN: [OrderType.SERVICES, OrderType.WORKS],
+    Activity.DESIGN: [OrderType.SERVICES],
+    Activity.RENT: [OrderType.SERVICES, OrderType.SUPPLIES],
+    Activity.SERVICE: [OrderType.SERVICES, OrderType.WORKS],
+}
 
 LABEL_STEMS = {
     language: {
-        category: _list_specific_stems(category.get_label(language), language)
+        category: WORD_LISTS[language].list_specific_stems(category.get_label(language))
         for category in CATEGORIES_BY_DIGITS.values()
     }
     for language in Language
 }
 
 
+def _group_categories_by_stems(language: Language) -> dict[tuple[str, ...], list[CpvCategory]]:
+    groups = defaultdict(list)
+    for category, stems in LABEL_STEMS[language].items():
+        groups[tuple(sorted(stems))].append(category)
+    return dict(groups)
+
+
+_CATEGORIES_BY_STEMS = {language: _group_categories_by_stems(language) for language in Language}
+
+
 def find_named_category(
-    stem: str,
-    *,
-    sentence_stems: AbstractSet[str],
-    order_types: Collection[OrderType],
-    language: Language,
+    stems: Collection[str], activities: Collection[Activity], language: Language
 ) -> CpvCategory | None:
-    """Return the shortest label that has `stem` and no specific word outside `sentence_stems`."""
-    categories = [
+    """Return the category that suits `activities` and whose label's specific stems are `stems`."""
+    categories = _CATEGORIES_BY_STEMS[language].get(tuple(sorted(stems)), [])
+    suitable_categories = (
         category
-        for category, stems in LABEL_STEMS[language].items()
-        if stem in stems
-        and set(stems) <= sentence_stems
-        and get_order_type(category.code) in order_types
-    ]
-    return min(categories, key=lambda category: len(category.get_label(language)), default=None)
+        for activity, order_types in _ORDER_TYPES_BY_ACTIVITY.items()
+        if activity in activities or not activities
+        for order_type in order_types
+        for category in sorted(categories, key=lambda item: len(item.get_label(language)))
+        if get_order_type(category.code) == order_type
+    )
+    return next(suitable_categories, None)
 
 
 def build_label_keywords(category: CpvCategory) -> list[str]:

@@ -4,7 +4,7 @@ from namiar.relevance.label_matching import LABEL_STEMS
 from namiar.relevance.words import WORD_LISTS
 
 _CERTAIN_SHARE = 0.8
-_KNOWN_STEMS = {
+KNOWN_STEMS = {
     language: word_lists.generic_stems.union(
         word_lists.activities_by_stem,
         *LABEL_STEMS[language].values(),
@@ -25,7 +25,7 @@ def detect_language(text: str) -> Language:
 
 
 def _get_known_word_share(text: str, language: Language) -> float:
-    known_stems = _KNOWN_STEMS[language]
+    known_stems = KNOWN_STEMS[language]
     words = WORD_LISTS[language].split_text(text)
     known_words = [word for word in words if not word.stem or word.stem in known_stems]
     return len(known_words) / max(len(words), 1)

@@ -39,8 +39,8 @@ class Features(NamedTuple):
     # The share of the tender's codes, or of its scope's terms, in a topic of the profile.
     code_topic_share: FloatArray
     scope_topic_share: FloatArray
-    # The share of the title's, the CPV labels' or the scope's words that the profile uses.
-    title_coverage: FloatArray
+    # The share of the headings', the CPV labels' or the scope's words that the profile uses.
+    heading_coverage: FloatArray
     label_coverage: FloatArray
     scope_coverage: FloatArray
     # The firm does not offer the tender's order type: works, supplies or services.
@@ -61,7 +61,8 @@ class Model(NamedTuple):
         log_odds = self.intercept + sum(
             weight * values for weight, values in zip(self.weights, features, strict=True)
         )
-        return np.asarray(MATCH_MIN_SCORE + _POINTS_PER_LOG_ODDS * log_odds, np.int64).clip(0, 100)
+        scores = np.rint(MATCH_MIN_SCORE + _POINTS_PER_LOG_ODDS * log_odds)
+        return np.asarray(scores, np.int64).clip(0, 100)
 
 
 _WEIGHTS = read_data_file("weights.toml")
@@ -89,17 +90,24 @@ def compute_features(
     heading_topic = tenders.heading_topics.compute_max_products(topics)[pairs]
     best_profile_topic = np.array([max(vector.values(), default=0.0) for vector in topics])[rows]
     best_heading_topic = tenders.heading_topics.max_values[columns]
+    heading_coverage = tenders.heading_root_shares.compute_dot_products(roots)[pairs]
+    # For a specialist, a heading's topic counts only with one of the profile's keywords or codes.
+    is_specialist = np.array([query.is_specialist for query in queries])[rows]
+    lacks_speciality = is_specialist & (keyword_counts[pairs] == 0) & (code_similarity < 1)
+    topic_factor = 1 - heading_topic * lacks_speciality
+    code_topic_share = tenders.code_topic_shares.compute_max_products(topics)[pairs]
+    scope_topic_share = tenders.scope_topic_shares.compute_max_products(topics)[pairs]
     order_types = [query.order_types for query in queries]
     return Features(
         keyword_in_heading=(best_locations[pairs] >= KeywordLocation.LOT_TITLE).astype(float),
         keyword_count=np.log1p(keyword_counts[pairs]),
         code_similarity=code_similarity,
         code_similarity_without_keywords=code_similarity * lacks_keywords,
-        heading_topic=heading_topic,
+        heading_topic=topic_factor * heading_topic,
         other_heading_topic=best_profile_topic * best_heading_topic - heading_topic,
-        code_topic_share=np.sqrt(tenders.code_topic_shares.compute_max_products(topics)[pairs]),
-        scope_topic_share=np.sqrt(tenders.scope_topic_shares.compute_max_products(topics)[pairs]),
-        title_coverage=np.sqrt(tenders.title_root_shares.compute_dot_products(roots)[pairs]),
+        code_topic_share=topic_factor * np.sqrt(code_topic_share),
+        scope_topic_share=topic_factor * np.sqrt(scope_topic_share),
+        heading_coverage=np.sqrt(heading_coverage.clip(max=1)),
         label_coverage=np.sqrt(tenders.label_root_shares.compute_dot_products(roots)[pairs]),
         scope_coverage=np.sqrt(tenders.scope_root_shares.compute_dot_products(roots)[pairs]),
         other_order_type=1

@@ -1,6 +1,6 @@
 """Turns a profile into the phrases and vectors that are looked up in the index."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from functools import lru_cache
 from typing import NamedTuple
 
@@ -53,6 +53,7 @@ class ProfileQuery(NamedTuple):
     code_prefixes: SparseVector
     topics: SparseVector
     roots: SparseVector
+    is_specialist: bool
 
 
 class _Evidence(NamedTuple):
@@ -64,8 +65,9 @@ class _Evidence(NamedTuple):
 
 
 def build_profile_query(profile: MatchingProfile) -> ProfileQuery:
+    description = _analyze_description(profile.description)
     evidence = [
-        _analyze_description(profile.description),
+        description,
         *map(_analyze_keyword, profile.keywords),
         *map(_analyze_code, profile.cpv_codes),
     ]
@@ -81,12 +83,13 @@ def build_profile_query(profile: MatchingProfile) -> ProfileQuery:
         keywords=list(map(build_phrase, profile.keywords)),
         excluded_keywords=list(map(build_phrase, profile.excluded_keywords)),
         regions=dict.fromkeys(profile.regions, 1.0) or _ALL_REGIONS,
-        order_types=_weigh_order_types(profile, topic_weights),
+        order_types=_weigh_order_types(profile, topic_weights, description.activities),
         # A division's code, such as 45000000-7, has a two-digit prefix and covers all its groups.
         code_groups={get_cpv_prefix(code)[:GROUP_DIGIT_COUNT]: 1.0 for code in profile.cpv_codes},
         code_prefixes=_weigh_code_prefixes(profile),
         topics={topic.name: weight for topic, weight in topic_weights.items()},
         roots=merge_vectors(item.roots for item in evidence),
+        is_specialist=_is_specialist(profile, topic_weights),
     )
 
 
@@ -122,14 +125,31 @@ def _analyze_code(code: str) -> _Evidence:
     )
 
 
+def _is_specialist(profile: MatchingProfile, topics: Collection[Topic]) -> bool:
+    """Whether every keyword is narrower than `topics`, as "droga leśna" is and "droga" is not."""
+    if not profile.keywords or not topics:
+        return False
+    return set(map(_get_specific_stems, profile.keywords)).isdisjoint(
+        _get_specific_stems(keyword) for topic in topics for keyword in topic.general_keywords
+    )
+
+
+@lru_cache(maxsize=_KEYWORD_CACHE_SIZE)
+def _get_specific_stems(keyword: str) -> frozenset[str]:
+    return frozenset(POLISH_WORDS.list_specific_stems(keyword))
+
+
 def _weigh_order_types(
-    profile: MatchingProfile, topic_weights: Mapping[Topic, float]
+    profile: MatchingProfile, topic_weights: Mapping[Topic, float], activities: set[Activity]
 ) -> SparseVector:
     vectors: list[SparseVector] = [
         dict.fromkeys(_ORDER_TYPES_BY_TOPIC[topic], weight)
         for topic, weight in topic_weights.items()
     ]
     vectors.append(dict.fromkeys(map(get_order_type, profile.cpv_codes), 1.0))
+    if activities == {Activity.MAINTAIN}:
+        # The topic of a firm that repairs forklifts has only the codes of their supply.
+        vectors.append({OrderType.SERVICES: 1.0})
     return merge_vectors(vectors) or _ALL_ORDER_TYPES
 
 

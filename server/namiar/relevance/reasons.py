@@ -6,18 +6,22 @@ from collections.abc import Sequence
 from typing import NamedTuple
 
 from namiar.cpv.vocabulary import get_cpv_label, get_cpv_prefix
+from namiar.language import Language
 from namiar.relevance.candidates import Candidate, KeywordLocation, MatchingProfile
 from namiar.relevance.cpv_tree import GROUP_DIGIT_COUNT
 from namiar.relevance.glossary import KEYWORDS_BY_FOLDED_TEXT
+from namiar.relevance.language_detection import KNOWN_STEMS
 from namiar.relevance.profile_analysis import build_phrase
 from namiar.relevance.reason_wordings import WORDINGS
 from namiar.tenders.facts import MatchableTender
+from namiar.text import fold_text
 
 _STRONG_MATCH_MIN_SCORE = 85
 _CLEAR_MATCH_MIN_SCORE = 70
 _NAMED_KEYWORD_MAX_COUNT = 2
 _NAMED_LOT_MAX_COUNT = 3
 _CATEGORY_DIGIT_COUNT = 5
+_ACRONYM_MAX_LENGTH = 4
 _FIRST_CHARACTER = re.compile(r"\w")
 
 
@@ -83,8 +87,7 @@ class ReasonWriter:
         named_stems: set[str] = set()
         for location, keyword, stems in sorted(hits, key=lambda hit: (-hit[0], -len(hit[2]))):
             if not stems <= named_stems and len(groups[location]) < _NAMED_KEYWORD_MAX_COUNT:
-                # A keyword that was typed without diacritics is shown with them.
-                groups[location].append(KEYWORDS_BY_FOLDED_TEXT.get(keyword.lower(), keyword))
+                groups[location].append(_normalize_spelling(keyword))
                 named_stems |= stems
         return groups
 
@@ -117,6 +120,15 @@ class ReasonWriter:
         if len(items) == 1:
             return items[0]
         return ", ".join(items[:-1]) + self._wording.conjunction + items[-1]
+
+
+def _normalize_spelling(keyword: str) -> str:
+    """Restore a glossary keyword's diacritics, and keep capitals only in acronyms and names."""
+    is_common_phrase = KNOWN_STEMS[Language.POLISH].issuperset(build_phrase(keyword))
+    is_capitalized = keyword in (keyword.upper(), keyword.capitalize())
+    if is_common_phrase and is_capitalized and len(keyword) > _ACRONYM_MAX_LENGTH:
+        keyword = keyword.lower()
+    return KEYWORDS_BY_FOLDED_TEXT.get(fold_text(keyword), keyword)
 
 
 def _find_lot_numbers(keywords: list[str], tender: MatchableTender) -> list[str]:

@@ -1,48 +1,36 @@
 """Proposes Polish keywords and CPV codes for a Polish or English sentence.
 
-The glossary is the first source. A word that it lacks is looked up in the CPV labels, and then in
-the titles of the open tenders.
+The glossary is the first source. A phrase that it lacks is looked up in the CPV labels, or else
+proposed as typed, with the codes of the open tenders that have it in their title.
 """
 
 from collections import Counter
-from collections.abc import Iterable, Iterator, Sequence
-from collections.abc import Set as AbstractSet
+from collections.abc import Iterable, Sequence
 from itertools import chain, zip_longest
 from typing import NamedTuple
 
-from namiar.cpv.vocabulary import DIVISION_DIGIT_COUNT, get_cpv_category
+from namiar.cpv.vocabulary import DIVISION_DIGIT_COUNT, CpvCategory, get_cpv_category
 from namiar.input_limits import KEYWORD_MAX_LENGTH
 from namiar.language import Language
 from namiar.relevance.candidates import MATCH_MIN_SCORE, KeywordLocation, MatchingProfile
-from namiar.relevance.cpv_tree import is_broad_code
-from namiar.relevance.glossary import TermMatch, Topic, find_terms
+from namiar.relevance.cpv_tree import get_order_type, is_broad_code
+from namiar.relevance.glossary import TermMatch, Topic
 from namiar.relevance.label_matching import build_label_keywords, find_named_category
-from namiar.relevance.language_detection import detect_language
 from namiar.relevance.profile_analysis import build_phrase
+from namiar.relevance.sentences import Sentence, SubjectPhrase, analyze_sentence, correct_spelling
 from namiar.relevance.tender_index import TenderIndex
-from namiar.relevance.topics import build_mentions, find_activities, select_topics
-from namiar.relevance.words import WORD_LISTS, Activity, ParsedText, Word
+from namiar.relevance.topics import build_mentions, get_code_topics, select_topics
+from namiar.relevance.words import POLISH_WORDS, Activity
 from namiar.tenders.facts import OrderType
 
 SUGGESTED_KEYWORD_MAX_COUNT = 8
 SUGGESTED_CODE_MAX_COUNT = 6
 
 _MAIN_TOPIC_KEYWORD_COUNT = 4
-_OTHER_TOPIC_KEYWORD_COUNT = 2
 _CERTAIN_TOPIC_MIN_WEIGHT = 0.7
-_UNKNOWN_WORD_MAX_COUNT = 6
+_SPECIALITY_MAX_COUNT = 2
+_PHRASE_MAX_COUNT = 6
 _TENDER_CODE_COUNT = 2
-# The object of a verb that has one of these endings is also in its dictionary form.
-_POLISH_PLURAL_ENDINGS = ("e", "i", "y")
-
-_ORDER_TYPES_BY_ACTIVITY = {
-    Activity.SUPPLY: {OrderType.SUPPLIES},
-    Activity.BUILD: {OrderType.WORKS, OrderType.SUPPLIES},
-    Activity.MAINTAIN: {OrderType.SERVICES, OrderType.WORKS},
-    Activity.DESIGN: {OrderType.SERVICES},
-    Activity.RENT: {OrderType.SERVICES, OrderType.SUPPLIES},
-    Activity.SERVICE: {OrderType.SERVICES, OrderType.WORKS},
-}
 
 
 class Proposal(NamedTuple):
@@ -50,17 +38,17 @@ class Proposal(NamedTuple):
     cpv_codes: list[str]
 
 
-class _Sentence(NamedTuple):
-    language: Language
-    words: list[Word]
-    text: ParsedText
-    matches: list[TermMatch]
-    activities: AbstractSet[Activity]
-
-
 def build_suggestion(sentence: str, tender_index: TenderIndex) -> Proposal:
-    """Both lists are empty when nothing fits `sentence`."""
-    proposals = list(_generate_proposals(_analyze_sentence(sentence), tender_index))
+    """Both lists are empty when nothing fits `sentence`, even with its spelling corrected."""
+    corrections = (correct_spelling(sentence, language) for language in Language)
+    for text in chain([sentence], corrections):
+        suggestion = _merge_proposals(_list_proposals(analyze_sentence(text), tender_index))
+        if any(suggestion):
+            break
+    return suggestion
+
+
+def _merge_proposals(proposals: Sequence[Proposal]) -> Proposal:
     keywords_by_stems: dict[frozenset[str], str] = {}
     for keyword in chain.from_iterable(proposal.keywords for proposal in proposals):
         keywords_by_stems.setdefault(frozenset(build_phrase(keyword)), keyword)
@@ -71,108 +59,114 @@ def build_suggestion(sentence: str, tender_index: TenderIndex) -> Proposal:
     )
 
 
-def _analyze_sentence(sentence: str) -> _Sentence:
-    language = detect_language(sentence)
-    text = WORD_LISTS[language].parse_text(sentence)
-    matches = find_terms(text, language)
-    if not any(match.is_subject and match.term.keywords for match in matches):
-        # In "we supply farmers with seed", the trade is in the modifier.
-        customer_stems = WORD_LISTS[language].customer_stems
-        matches = [
-            match._replace(is_subject=not match.term.stems <= customer_stems) for match in matches
-        ]
-    return _Sentence(
-        language=language,
-        words=WORD_LISTS[language].split_text(sentence),
-        text=text,
-        matches=matches,
-        activities=find_activities(text, language),
-    )
-
-
-def _generate_proposals(sentence: _Sentence, tender_index: TenderIndex) -> Iterator[Proposal]:
-    """Yield what `sentence` names, and then what is typical of its topics."""
-    weights = select_topics(build_mentions(sentence.matches), sentence.activities)
-    topics = [topic for topic, weight in weights.items() if weight >= _CERTAIN_TOPIC_MIN_WEIGHT]
-    words = _list_unexplained_words(sentence)
-    word_proposals = _propose_from_labels(words, sentence, topics)
-    if not topics and not word_proposals:
-        word_proposals = _propose_typed_words(words, sentence, tender_index)
-    if not topics and not word_proposals:
-        topics = list(weights) or _list_context_topics(sentence)[:1]
-    yield Proposal(
-        [
-            match.term.keywords[topic]
-            for match in sentence.matches
-            for topic in topics
-            if topic in match.term.keywords
-        ],
-        [topic.cpv_codes[0] for topic in topics],
-    )
-    yield from word_proposals
-    yield Proposal(
-        _interleave_lists(
-            topic.keywords[: _OTHER_TOPIC_KEYWORD_COUNT if index else _MAIN_TOPIC_KEYWORD_COUNT]
-            for index, topic in enumerate(topics)
+def _list_proposals(sentence: Sentence, tender_index: TenderIndex) -> list[Proposal]:
+    """Return what `sentence` names, and then what is typical of its topics."""
+    matches = [match for match in sentence.matches if not _is_in_other_label(match, sentence)]
+    weights = select_topics(build_mentions(matches), sentence.activities)
+    topics = _select_certain_topics(weights, sentence)
+    phrase_proposals = [
+        _propose_phrase(phrase, sentence, topics, tender_index)
+        for phrase in sentence.phrases[:_PHRASE_MAX_COUNT]
+    ]
+    if not topics and not any(map(any, phrase_proposals)):
+        topics = list(weights) or _guess_topics(sentence)
+    topic_proposals = [
+        _propose_topic(topic, matches, is_main_topic=topic is topics[0]) for topic in topics
+    ]
+    return [
+        Proposal(
+            _list_named_keywords(matches, topics),
+            [proposal.cpv_codes[0] for proposal in topic_proposals],
         ),
-        _interleave_lists(topic.cpv_codes for topic in topics),
-    )
+        *phrase_proposals,
+        Proposal(
+            _interleave_lists(proposal.keywords for proposal in topic_proposals),
+            _interleave_lists(proposal.cpv_codes for proposal in topic_proposals),
+        ),
+    ]
 
 
-def _list_context_topics(sentence: _Sentence) -> list[Topic]:
-    return [topic for match in sentence.matches for topic in match.term.context_topics]
-
-
-def _list_unexplained_words(sentence: _Sentence) -> list[Word]:
-    """Return the specific words of the subject that are in no term of the glossary."""
-    positions = sentence.text.subject_positions.difference(
-        *(match.positions for match in sentence.matches)
-    )
-    stems = {sentence.text.stems[position] for position in positions}
-    stems -= WORD_LISTS[sentence.language].customer_stems
-    words = {word.stem: word for word in sentence.words if word.is_specific and word.stem in stems}
-    return list(words.values())[:_UNKNOWN_WORD_MAX_COUNT]
-
-
-def _propose_from_labels(
-    words: list[Word], sentence: _Sentence, topics: Sequence[Topic]
-) -> list[Proposal]:
-    """Next to known `topics`, only further goods of their divisions are plausible."""
-    activities = sentence.activities if sentence.activities and not topics else [Activity.SUPPLY]
-    order_types = set().union(*(_ORDER_TYPES_BY_ACTIVITY[activity] for activity in activities))
-    divisions = tuple(topic.cpv_codes[0][:DIVISION_DIGIT_COUNT] for topic in topics)
-    stems = {word.stem for word in words}
+def _is_in_other_label(match: TermMatch, sentence: Sentence) -> bool:
+    """Whether the term is part of another trade's label, as "meters" is in "parking meters"."""
     categories = [
-        find_named_category(
-            word.stem, sentence_stems=stems, order_types=order_types, language=sentence.language
-        )
-        for word in words
+        find_named_category(phrase.stems, sentence.activities, sentence.language)
+        for phrase in sentence.phrases
+        if match.term.stems < set(phrase.stems)
     ]
-    return [
-        Proposal(build_label_keywords(category), [category.code])
-        for category in categories
-        if category and (not topics or category.code.startswith(divisions))
-    ]
+    return any(
+        match.term.keywords.keys().isdisjoint(get_code_topics(category.code))
+        for category in filter(None, categories)
+    )
 
 
-def _propose_typed_words(
-    words: list[Word], sentence: _Sentence, tender_index: TenderIndex
-) -> list[Proposal]:
-    """Propose the Polish `words` that are in titles of tenders, or are objects of an activity."""
-    if sentence.language != Language.POLISH:
+def _select_certain_topics(weights: dict[Topic, float], sentence: Sentence) -> list[Topic]:
+    """A firm that only sells known goods offers no service: its "meal" is not catering."""
+    topics = [topic for topic, weight in weights.items() if weight >= _CERTAIN_TOPIC_MIN_WEIGHT]
+    goods = [topic for topic in topics if Activity.SUPPLY in topic.activities]
+    return goods if goods and sentence.activities == {Activity.SUPPLY} else topics
+
+
+def _guess_topics(sentence: Sentence) -> list[Topic]:
+    """Return the usual topic of a sentence that has only context words, such as "Ochrona"."""
+    topics = [topic for match in sentence.matches for topic in match.term.context_topics]
+    return [] if sentence.phrases else topics[:1]
+
+
+def _list_named_keywords(matches: Sequence[TermMatch], topics: Sequence[Topic]) -> list[str]:
+    keywords = (match.term.keywords.get(topic) for match in matches for topic in topics)
+    return list(dict.fromkeys(filter(None, keywords)))
+
+
+def _propose_topic(topic: Topic, matches: Sequence[TermMatch], *, is_main_topic: bool) -> Proposal:
+    """Return the typical keywords and codes. A specialist gets only its specialities' codes."""
+    if speciality_codes := _find_speciality_codes(topic, _list_named_keywords(matches, [topic])):
+        return Proposal([], speciality_codes)
+    keyword_count = _MAIN_TOPIC_KEYWORD_COUNT if is_main_topic else len(topic.general_keywords)
+    return Proposal(list(topic.keywords[:keyword_count]), list(topic.cpv_codes))
+
+
+def _find_speciality_codes(topic: Topic, keywords: Sequence[str]) -> list[str]:
+    """Return a code per keyword if `keywords` are a few narrow categories of `topic`, else none."""
+    if len(keywords) > _SPECIALITY_MAX_COUNT or set(keywords).intersection(topic.general_keywords):
         return []
-    codes_by_word = {word.text: _find_usual_codes(word.text, tender_index) for word in words}
-    return [
-        Proposal([word], codes)
-        for word, codes in codes_by_word.items()
-        if len(word) <= KEYWORD_MAX_LENGTH
-        and (codes or (sentence.activities and word.endswith(_POLISH_PLURAL_ENDINGS)))
+    categories = [
+        find_named_category(stems, topic.activities, Language.POLISH)
+        for stems in map(POLISH_WORDS.list_specific_stems, keywords)
     ]
+    codes = [item.code for item in categories if item and _shares_division(item, topic)]
+    return codes if len(codes) == len(keywords) else []
 
 
-def _find_usual_codes(word: str, tender_index: TenderIndex) -> list[str]:
-    """Return the most frequent main codes of the tenders that have `word` in their title."""
-    [candidates] = tender_index.find_candidates([MatchingProfile(keywords=(word,))])
+def _propose_phrase(
+    phrase: SubjectPhrase, sentence: Sentence, topics: Sequence[Topic], tender_index: TenderIndex
+) -> Proposal:
+    category = find_named_category(phrase.stems, sentence.activities, sentence.language)
+    if category and (not topics or _is_plausible_addition(category, phrase, topics)):
+        return Proposal(build_label_keywords(category), [category.code])
+    is_too_long = len(phrase.text) > KEYWORD_MAX_LENGTH
+    if sentence.language != Language.POLISH or phrase.follows_preposition or is_too_long:
+        return Proposal([], [])
+    codes = [] if topics else _find_usual_codes(phrase.text, tender_index)
+    return Proposal([phrase.text] if codes or phrase.is_dictionary_form else [], codes)
+
+
+def _is_plausible_addition(
+    category: CpvCategory, phrase: SubjectPhrase, topics: Sequence[Topic]
+) -> bool:
+    """A single word is ambiguous, so it may add only further goods of the topics' divisions."""
+    is_goods = get_order_type(category.code) == OrderType.SUPPLIES
+    if len(phrase.stems) == 1:
+        return is_goods and any(_shares_division(category, topic) for topic in topics)
+    return not is_goods or any(Activity.SUPPLY in topic.activities for topic in topics)
+
+
+def _shares_division(category: CpvCategory, topic: Topic) -> bool:
+    return category.code.startswith(tuple(code[:DIVISION_DIGIT_COUNT] for code in topic.cpv_codes))
+
+
+def _find_usual_codes(keyword: str, tender_index: TenderIndex) -> list[str]:
+    """Return the most frequent main codes of the tenders that have `keyword` in their title."""
+    [candidates] = tender_index.find_candidates([MatchingProfile(keywords=(keyword,))])
     categories = [
         get_cpv_category(candidate.tender.main_cpv_code or "")
         for candidate in candidates

@@ -40,7 +40,7 @@ class TenderVectors(NamedTuple, Generic[Value]):
     heading_topics: Value
     code_topic_shares: Value
     scope_topic_shares: Value
-    title_root_shares: Value
+    heading_root_shares: Value
     label_root_shares: Value
     scope_root_shares: Value
 
@@ -76,7 +76,9 @@ def build_tender_vectors(tender: MatchableTender) -> TenderVectors[SparseVector]
         ),
         code_topic_shares=_compute_topic_shares([get_code_topics(code) for code in code_weights]),
         scope_topic_shares=_compute_scope_topic_shares(tender.scope),
-        title_root_shares=compute_root_shares(weigh_roots(title)),
+        heading_root_shares=merge_vectors(
+            compute_root_shares(weigh_roots(heading)) for heading in [title, *lot_titles]
+        ),
         label_root_shares=compute_root_shares(
             merge_vectors(
                 scale_vector(weigh_label_roots(code), weight)

@@ -89,6 +89,9 @@ class WordLists:
         """Return the stems of `text` without its stop words."""
         return [word.stem for word in self.split_text(text) if word.stem]
 
+    def list_specific_stems(self, text: str) -> tuple[str, ...]:
+        return tuple(word.stem for word in self.split_text(text) if word.is_specific)
+
     def parse_text(self, text: str) -> ParsedText:
         """Stem a sentence or title. The subject of a clause ends at the preposition after it."""
         stems, subject_positions = {}, set()

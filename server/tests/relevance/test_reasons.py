@@ -125,6 +125,24 @@ async def test_reason_restores_the_diacritics_of_a_known_keyword():
     assert reason == "Żwir, jak w Twoim profilu."
 
 
+@pytest.mark.parametrize(
+    ("keyword", "expected_text"),
+    [
+        ("BUDOWA CHODNIKA", "budowa chodnika"),
+        ("Chodnik", "chodnik"),
+        ("OPRAWY LED", "oprawy LED"),
+        ("ZRID", "ZRID"),
+        ("Polbruk", "Polbruk"),
+    ],
+)
+async def test_reason_keeps_capitals_only_in_acronyms_and_names(keyword, expected_text):
+    profile = MatchingProfile(keywords=("droga", keyword))
+
+    reason = await get_reason(profile, build_tender("Remont drogi", scope=keyword))
+
+    assert reason == f"Droga, jak w Twoim profilu; w zakresie także {expected_text}."
+
+
 async def test_reason_with_the_longest_label_fits_the_limit():
     category = max(CATEGORIES_BY_DIGITS.values(), key=lambda item: len(item.polish_label))
     profile = MatchingProfile(cpv_codes=(category.code,), regions=("PL14",))

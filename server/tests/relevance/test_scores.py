@@ -69,6 +69,34 @@ def test_one_fitting_lot_makes_a_match():
     assert compute_score(MatchingProfile(keywords=("pieczywo",)), tender) >= MATCH_MIN_SCORE
 
 
+def test_fitting_lot_matches_despite_the_codes_of_another_trade():
+    profile = MatchingProfile(keywords=("nabiał",), cpv_codes=("15500000-3",))
+    tender = build_food_tender("Warzywa", "Nabiał", "Pieczywo", "Ryby")
+
+    assert compute_score(profile, tender) >= MATCH_MIN_SCORE
+
+
+@pytest.mark.parametrize(
+    ("title", "is_match"), [("Budowa ścieżki rowerowej", True), ("Remont drogi gminnej", False)]
+)
+def test_specialist_matches_only_its_part_of_the_trade(title, is_match):
+    profile = MatchingProfile(keywords=("ścieżka rowerowa",), cpv_codes=("45233162-2",))
+    tender = build_tender(title, "45233140-2", scope=title)
+
+    assert (compute_score(profile, tender) >= MATCH_MIN_SCORE) is is_match
+
+
+def test_firm_that_repairs_goods_matches_a_service_tender():
+    profile = MatchingProfile(
+        description="Serwisujemy wózki widłowe",
+        keywords=("wózek widłowy",),
+        cpv_codes=("42415110-2",),
+    )
+    tender = build_tender("Serwis wózków widłowych", "50000000-5")
+
+    assert compute_score(profile, tender) >= MATCH_MIN_SCORE
+
+
 def test_general_code_alone_matches_every_trade_within_it():
     tender = build_tender("Dostawa mięsa", "15100000-9")
 

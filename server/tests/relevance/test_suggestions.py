@@ -80,6 +80,49 @@ def test_word_outside_the_glossary_is_found_in_labels(sentence, expected_keyword
     assert build_suggestion(sentence, EMPTY_INDEX) == ([expected_keyword], [expected_code])
 
 
+@pytest.mark.parametrize("sentence", ["Budujemy ścieżki rowerowe", "We build cycle paths"])
+def test_specialist_gets_only_its_speciality(sentence):
+    assert build_suggestion(sentence, EMPTY_INDEX) == (["ścieżka rowerowa"], ["45233162-2"])
+
+
+def test_label_of_a_whole_phrase_overrides_a_term_within_it():
+    suggestion = build_suggestion("Sprzedajemy soczewki kontaktowe", EMPTY_INDEX)
+
+    assert suggestion == (["soczewki kontaktowe"], ["33731000-3"])
+
+
+def test_seller_of_goods_gets_no_service():
+    codes = build_suggestion("We sell animal feed and meal", EMPTY_INDEX).cpv_codes
+
+    assert codes == ["15700000-5"]
+
+
+@pytest.mark.parametrize(
+    ("sentence", "expected_keywords"),
+    [
+        ("Szyjemy sztandary i haftujemy naszywki", ["sztandary", "naszywki"]),
+        ("Organizujemy pokazy fajerwerków", ["pokazy fajerwerków"]),
+        ("Budujemy ekrany akustyczne", ["ekrany akustyczne"]),
+    ],
+)
+def test_unknown_objects_of_a_verb_are_suggested_as_typed(sentence, expected_keywords):
+    assert build_suggestion(sentence, EMPTY_INDEX).keywords == expected_keywords
+
+
+@pytest.mark.parametrize(
+    ("sentence", "correct_sentence"),
+    [
+        ("sprzontanie biur", "sprzątanie biur"),
+        ("instalacje elektyczne", "instalacje elektryczne"),
+        ("catring for schools", "catering for schools"),
+    ],
+)
+def test_misspelled_trade_is_corrected(sentence, correct_sentence):
+    expected_suggestion = build_suggestion(correct_sentence, EMPTY_INDEX)
+
+    assert build_suggestion(sentence, EMPTY_INDEX) == expected_suggestion
+
+
 def test_word_outside_the_labels_takes_the_codes_of_open_tenders():
     index = TenderIndex([build_tender("Budowa tężni w parku", "45212140-9")])
 
@@ -98,6 +141,12 @@ def test_word_outside_the_labels_takes_the_codes_of_open_tenders():
 )
 def test_sentence_without_a_trade_gives_nothing(sentence):
     assert build_suggestion(sentence, EMPTY_INDEX) == ([], [])
+
+
+def test_firm_location_is_not_a_keyword():
+    index = TenderIndex([build_tender("Odśnieżanie Zalesia", "90620000-9")])
+
+    assert build_suggestion("Jesteśmy firmą z Zalesia", index) == ([], [])
 
 
 def test_suggestion_size_is_limited():
