@@ -5,6 +5,7 @@ from fastapi.responses import HTMLResponse
 
 from namiar.accounts import magic_links, service
 from namiar.accounts.dependencies import CurrentPrincipal, CurrentUser
+from namiar.accounts.limits import LANGUAGE_CHANGE_LIMIT
 from namiar.accounts.magic_link_content import LANDING_PAGE_PATH, render_landing_page
 from namiar.accounts.schemas import (
     Account,
@@ -20,7 +21,9 @@ from namiar.accounts.schemas import (
 from namiar.accounts.sessions import revoke_session
 from namiar.dependencies import ServicesDependency, SessionDependency, SettingsDependency
 from namiar.language import Language
+from namiar.profiles.service import request_new_reasons
 from namiar.rate_limits.dependencies import ClientAddress
+from namiar.rate_limits.service import enforce_user_rate_limit
 
 router = APIRouter(tags=["accounts"])
 
@@ -100,7 +103,10 @@ async def get_account(principal: CurrentPrincipal) -> Account:
 async def change_language(
     body: LanguageChange, principal: CurrentPrincipal, session: SessionDependency
 ) -> Account:
-    await service.change_language(session, user_id=principal.user.id, language=body.language)
+    user_id = principal.user.id
+    await enforce_user_rate_limit(session, rule=LANGUAGE_CHANGE_LIMIT, user_id=user_id)
+    await service.change_language(session, user_id=user_id, language=body.language)
+    await request_new_reasons(session, user_id=user_id)
     return service.describe_account(principal)
 
 

@@ -75,7 +75,7 @@ class Tender(Base):
     )
 
     @classmethod
-    def is_open_at(cls, timestamp: datetime) -> ColumnElement[bool]:
+    def is_open_at(cls, timestamp: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
         return (cls.deadline_at > timestamp) & cls.cancelled_at.is_(None)
 
 

@@ -97,7 +97,8 @@ def upgrade() -> None:
             "awarded_cpv_prefix",
             sa.Text(),
             sa.Computed(
-                "CASE WHEN outcome = 'awarded' AND winning_price_pln > 0 THEN substr(main_cpv_code, 1, 5) END",
+                "CASE WHEN outcome = 'awarded' AND winning_price_pln > 0 "
+                "THEN substr(main_cpv_code, 1, 5) END",
                 persisted=True,
             ),
             nullable=True,
