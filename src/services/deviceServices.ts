@@ -16,6 +16,7 @@ export interface TokenStorage {
   writeValue(value: string): Promise<void>;
 }
 
+/** `undetermined` means that the system would show its prompt; `denied` that it would not. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface LocalNotification {

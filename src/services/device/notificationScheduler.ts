@@ -12,12 +12,13 @@ const REMINDER_CHANNEL_ID = 'reminders';
 // The server addresses its pushes to this channel.
 const MATCH_CHANNEL_ID = 'matches';
 
+// `status` is not used: Android 13 and later report `denied` before the first prompt.
 function readPermission({
   granted,
-  status,
+  canAskAgain,
 }: Notifications.NotificationPermissionsStatus): NotificationPermission {
   if (granted) return 'granted';
-  return status === 'undetermined' ? 'undetermined' : 'denied';
+  return canAskAgain ? 'undetermined' : 'denied';
 }
 
 function readTap(response: Notifications.NotificationResponse): NotificationTap {
