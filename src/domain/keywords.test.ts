@@ -8,6 +8,20 @@ test('splits a list on commas, semicolons and line breaks', () => {
   });
 });
 
+test.each([
+  ['spreadsheet cells', 'asfalt\tłąka'],
+  ['a bulleted list', '• asfalt\n- łąka\n-'],
+  ['a numbered list', '1. asfalt\n2) łąka'],
+  ['quoted items', '„asfalt”, "łąka"'],
+  ['decomposed diacritics', 'asfalt, łąka'.normalize('NFD')],
+])('reads %s like a plain list', (_, input) => {
+  expect(addKeywords([], input)).toEqual({ keywords: ['asfalt', 'łąka'], errors: [] });
+});
+
+test('keeps a decimal comma inside a keyword', () => {
+  expect(addKeywords([], 'linia 0,4 kV, kabel').keywords).toEqual(['linia 0,4 kV', 'kabel']);
+});
+
 test('keeps a phrase as one keyword with single spaces', () => {
   expect(addKeywords([], '  kostka \u00a0 brukowa ').keywords).toEqual(['kostka brukowa']);
 });
