@@ -3,10 +3,9 @@ import { act } from '@testing-library/react-native';
 
 import { loadAuthenticationStore } from '../src/store/authentication';
 
-import { buildGrant, NOW, TENDER_TITLE } from './factories';
+import { buildGrant, NOW } from './factories';
 import { API_URL, MemoryApi } from './MemoryApi';
 import { TestPhone } from './TestPhone';
-import { pressButton } from './userActions';
 
 // Covers the chains of zero-delay timers through which queries notify their observers.
 const SETTLE_DURATION_MS = 20;
@@ -25,6 +24,7 @@ afterEach(async () => {
   await phone.closeApp();
   jest.clearAllTimers();
   jest.useRealTimers();
+  jest.restoreAllMocks();
 });
 
 export async function advanceTime(durationMs: number) {
@@ -41,12 +41,6 @@ export async function launchSignedIn(options?: Parameters<TestPhone['launchApp']
   const authentication = await loadAuthenticationStore(phone.tokenStorage, console.error);
   authentication.setState({ account: { id, email }, token: buildGrant().token });
   await phone.launchApp(options);
-  await waitForRequests();
-}
-
-export async function launchAtTender() {
-  await launchSignedIn();
-  await pressButton(TENDER_TITLE);
   await waitForRequests();
 }
 
