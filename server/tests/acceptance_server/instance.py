@@ -12,6 +12,7 @@ from dev.serving import create_listener, get_listener_url, serve_api_with_worker
 from dev.stand_ins.bulletin import BulletinStandIn
 from namiar.bulletin.progress import save_daily_checkpoint
 from namiar.clock import get_current_date
+from namiar.database import open_database
 from namiar.jobs.runs import finish_run, start_or_resume_run
 from namiar.metadata import metadata
 from namiar.settings import Settings
@@ -43,9 +44,9 @@ async def run_instance(database_url, *, start_time):
             bulletin_url=control_url + BULLETIN_PATH,
             bulletin_request_interval_seconds=0,
         )
+        await _reset_database(settings)
         async with open_environment(settings, bulletin=BulletinStandIn()) as dev_environment:
             environment = dev_environment.replace_ai_client(SwitchableAiClient())
-            await _reset_database(environment)
             control_app = create_control_app(environment)
             control_app.state.clock = clock
             control_app.include_router(router)
@@ -56,9 +57,9 @@ async def run_instance(database_url, *, start_time):
                 yield {"apiUrl": api_url, "controlUrl": control_url}
 
 
-async def _reset_database(environment):
+async def _reset_database(settings):
     """Leave only the record of today's daily run, so that the worker starts none of its own."""
-    async with environment.session_factory.begin() as session:
+    async with open_database(settings) as session_factory, session_factory.begin() as session:
         for table in reversed(metadata.sorted_tables):
             await session.execute(delete(table))
         await save_daily_checkpoint(session, last_read_date=get_current_date())
