@@ -17,8 +17,6 @@ export class ApiRouter {
   constructor(private readonly apiUrl: string) {}
 
   async attachToPage(page: Page, onError: (error: unknown) => void): Promise<void> {
-    // The socket stays silent, so that no live event starts a refetch during a capture.
-    await page.routeWebSocket(/\/events$/, () => undefined);
     await page.route(`${API_PATH}/**`, async (route) => {
       this.pendingRequestCount += 1;
       await this.handleRequest(route).catch(onError);

@@ -1,4 +1,4 @@
-import type { Browser, Page, ViewportSize } from 'playwright-core';
+import type { ViewportSize } from 'playwright-core';
 
 import { ApiRouter } from './ApiRouter';
 import {
@@ -11,26 +11,16 @@ import {
   scrollToStart,
   waitForIdlePage,
 } from './pageLayout';
+import { resetPhonePage, type PhonePage } from './phonePage';
 import type { RunContext, Scene, SceneContext } from './scene';
-import { TIMEOUT_MS } from './waitUntil';
 
-const TIMER_MAX_DELAY_MS = 5000;
+// Steps run at one size, so that a list has the same rows mounted for every `--size`.
+const STEP_SIZE = { width: 390, height: 844 };
 
 export interface Capture {
   size: ViewportSize;
   /** One PNG image for each page of the scroll view. */
   images: Buffer[];
-}
-
-/** Keeps a toast or a stalled request from timing out before a slow machine has captured it. */
-async function disableLongTimers(page: Page): Promise<void> {
-  await page.addInitScript((maxDelayMs) => {
-    window.setTimeout = new Proxy(window.setTimeout, {
-      apply(setTimer, _receiver, parameters) {
-        return parameters[1] > maxDelayMs ? 0 : Reflect.apply(setTimer, window, parameters);
-      },
-    });
-  }, TIMER_MAX_DELAY_MS);
 }
 
 function takeScreenshot({ page }: SceneContext): Promise<Buffer> {
@@ -64,51 +54,28 @@ async function captureImages(
 
 /** Runs the scene's steps once and captures the result at each size. A page error fails it. */
 export async function captureScene(
-  browser: Browser,
+  phonePage: PhonePage,
   runContext: RunContext,
   scene: Scene,
   sizes: ViewportSize[],
 ): Promise<Capture[]> {
-  const { language, webUrl, accounts } = runContext;
-  const page = await browser.newPage({
-    baseURL: webUrl,
-    viewport: sizes[0],
-    deviceScaleFactor: 2,
-    isMobile: true,
-    hasTouch: true,
-    locale: language,
-    timezoneId: 'Europe/Warsaw',
-    reducedMotion: 'reduce',
-  });
-  const errors: unknown[] = [];
+  const { page, cdpSession, errors } = phonePage;
+  const router = new ApiRouter(runContext.accounts.apiUrl);
+  const context = { ...runContext, page, cdpSession, router };
   const captures: Capture[] = [];
+  await resetPhonePage(phonePage);
+  await resizePage(context, STEP_SIZE);
+  await router.attachToPage(page, (error) => errors.push(error));
   try {
-    page.setDefaultTimeout(TIMEOUT_MS);
-    page.on('pageerror', (error) => errors.push(error));
-    await page.context().route(
-      ({ origin }) => origin !== webUrl,
-      (route) => {
-        errors.push(new Error(`blocked a request to url=${route.request().url()}`));
-        return route.abort();
-      },
-    );
-    const router = new ApiRouter(accounts.apiUrl);
-    await router.attachToPage(page, (error) => errors.push(error));
-    await disableLongTimers(page);
-    const cdpSession = await page.context().newCDPSession(page);
-    const context = { ...runContext, page, router, cdpSession };
-
     for (const step of scene.steps) await step(context);
     for (const size of sizes) {
       await resizePage(context, size);
       captures.push({ size, images: await captureImages(context, scene) });
     }
   } catch (error) {
+    // An earlier page error is usually the cause, so both are reported.
     errors.push(error);
   }
-  // Read before the page closes, which fails the requests that are still in progress.
-  const errorMessage = errors.join('\n');
-  await page.close();
-  if (errorMessage) throw new Error(errorMessage);
+  if (errors.length > 0) throw new Error(errors.join('\n'));
   return captures;
 }

@@ -6,6 +6,7 @@ import { launchChromium } from '../launchChromium';
 
 import { captureScene } from './captureScene';
 import type { Options } from './options';
+import { openPhonePage } from './phonePage';
 import type { RunContext, Scene, SceneSet } from './scene';
 
 const WORKER_MAX_COUNT = 8;
@@ -50,10 +51,11 @@ export async function runScenes(
   const failedLabels: string[] = [];
 
   async function runWorker(): Promise<void> {
+    const phonePage = await openPhonePage(browser, context);
     for (const scene of sharedIterator) {
       const label = `${context.language}/${scene.name}`;
       try {
-        for (const { size, images } of await captureScene(browser, context, scene, sizes)) {
+        for (const { size, images } of await captureScene(phonePage, context, scene, sizes)) {
           const directoryName = `${context.language}-${size.width}x${size.height}`;
           await replaceImages(path.join(outputDirectory, directoryName), scene, images);
         }

@@ -24,7 +24,7 @@ export type Step = (context: SceneContext) => Promise<unknown>;
 
 export type Target = (context: SceneContext) => Locator;
 
-/** Scenes run concurrently, each in a new browser context. None may change a shared account. */
+/** Scenes run concurrently, each from empty storage. None may change a shared account. */
 export interface Scene {
   name: string;
   steps: Step[];

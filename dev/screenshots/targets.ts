@@ -41,6 +41,10 @@ export function findField(key: ParseKeys): Target {
     page.getByLabel(new RegExp(`^${createPattern(language, key)}$`)).last();
 }
 
+export function findParent(target: Target): Target {
+  return (context) => target(context).locator('..');
+}
+
 export function findSkeleton(): Target {
   return findControl('common.loading', 'progressbar');
 }

@@ -5,7 +5,7 @@ import { disconnectNetwork, failStorageWrites } from '../steps/device';
 import { fillField, scrollListToEnd, tapControl, waitForTarget } from '../steps/input';
 import { openNewAccount, openSharedAccount, openTender } from '../steps/launch';
 import { failRequest, patchMatchStatus, patchResponse, stallRequest } from '../steps/responses';
-import { findControl, findFirstMatch, findSkeleton, findText } from '../targets';
+import { findControl, findFirstMatch, findParent, findSkeleton, findText } from '../targets';
 
 const UNMATCHED_PROFILE = {
   name: 'Pracownia Lutnicza Wiśniewski i Synowie sp. z o.o.',
@@ -38,14 +38,19 @@ export const matchScenes: Scene[] = [
   },
   // The number of today's sample matches depends on the date.
   {
+    name: 'matches-below-limit',
+    steps: [patchMatchStatus({ visibleCount: 3, hiddenCount: 0 }), openSharedAccount()],
+    expected: findText('matches.freeCounter'),
+  },
+  {
     name: 'matches-limit-reached',
     steps: [patchMatchStatus({ visibleCount: 5, hiddenCount: 0 }), openSharedAccount()],
-    expected: findText('matches.limitReached'),
+    expected: findParent(findText('matches.limitReached')),
   },
   {
     name: 'matches-limit-exceeded',
     steps: [patchMatchStatus({ visibleCount: 5, hiddenCount: 3 }), openSharedAccount()],
-    expected: findText('matches.hiddenToday', 3),
+    expected: findParent(findText('matches.hiddenToday', 3)),
   },
   {
     name: 'matches-loading',
@@ -129,6 +134,18 @@ export const matchScenes: Scene[] = [
     ],
     expected: findText('matches.empty.allDismissed'),
     maxPageCount: 2,
+  },
+  {
+    name: 'matches-archive-error',
+    steps: [
+      patchResponse<MatchPage>('GET /matches', { olderCursor: 'cursor' }),
+      failRequest('GET /matches/archive'),
+      openSharedAccount(),
+      scrollListToEnd(findFirstMatch()),
+      tapControl('matches.showOlder'),
+      waitForTarget(findText('errors.unexpected')),
+    ],
+    expected: findControl('matches.showOlder'),
   },
   {
     name: 'matches-undo-toast',

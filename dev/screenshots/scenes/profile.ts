@@ -1,9 +1,9 @@
-import type { Scene, Step } from '../scene';
+import type { Scene, Step, Target } from '../scene';
 import { disconnectNetwork } from '../steps/device';
 import { fillField, tapControl, tapTarget, waitForTarget } from '../steps/input';
 import { openNewAccount, openSharedAccount } from '../steps/launch';
 import { failRequest, stallRequest } from '../steps/responses';
-import { findControl, findField, findLiteralText, findSkeleton, findText } from '../targets';
+import { findField, findLiteralText, findSkeleton, findText } from '../targets';
 
 const tradeSteps = [
   openNewAccount(),
@@ -18,6 +18,11 @@ const editSteps = [
 
 function requestSuggestion(sentence = 'Układamy nawierzchnie asfaltowe i chodniki'): Step[] {
   return [...tradeSteps, fillField('profile.description', sentence), tapControl('profile.suggest')];
+}
+
+/** The count of matching tenders appears after a debounce delay. */
+function findLiveCount(): Target {
+  return ({ page }) => page.locator('[aria-live]', { hasText: /\d/ });
 }
 
 function searchCpvCodes(query: string): Step[] {
@@ -43,7 +48,7 @@ export const profileScenes: Scene[] = [
   },
   {
     name: 'setup-trade-suggestions',
-    steps: [...requestSuggestion(), waitForTarget(findControl('common.removeItem'))],
+    steps: [...requestSuggestion(), waitForTarget(findLiveCount())],
     expected: findText('profile.questions.trade'),
     maxPageCount: 4,
   },
@@ -69,6 +74,7 @@ export const profileScenes: Scene[] = [
       tapControl('profile.keywords.add'),
       fillField('profile.keywords.inputLabel', 'asfalt, kostka brukowa, x'),
       tapControl('common.add'),
+      waitForTarget(findLiveCount()),
     ],
     expected: findText('profile.keywordErrors.tooShort'),
   },
@@ -81,7 +87,7 @@ export const profileScenes: Scene[] = [
     name: 'setup-regions',
     steps: [
       ...requestSuggestion(),
-      waitForTarget(findControl('common.removeItem')),
+      waitForTarget(findLiveCount()),
       tapControl('common.next'),
       tapControl('regions.PL10', 'checkbox'),
       tapControl('regions.PL14', 'checkbox'),
@@ -113,7 +119,7 @@ export const profileScenes: Scene[] = [
   },
   {
     name: 'profile-edit',
-    steps: editSteps,
+    steps: [...editSteps, waitForTarget(findLiveCount())],
     expected: findField('profile.companyName'),
     maxPageCount: 6,
   },

@@ -5,10 +5,7 @@ import type { Step } from '../scene';
 /** Must precede the step that opens the app. */
 export function setPermission(permission: NotificationPermission): Step {
   return ({ page }) =>
-    page.addInitScript(
-      (value) => localStorage.setItem('notificationPermission', value),
-      permission,
-    );
+    page.evaluate((value) => localStorage.setItem('notificationPermission', value), permission);
 }
 
 /** Lets the current screen finish loading first, so that its data is cached. */

@@ -16,7 +16,7 @@ async function loadApp({ page }: SceneContext, path: string, session?: Session):
   if (session) {
     const { account, token } = session;
     const state: Authentication = { account, token, tokensToRevoke: [] };
-    await page.addInitScript(
+    await page.evaluate(
       (value) => localStorage.setItem('authentication', value),
       JSON.stringify({ version: 1, state }),
     );
@@ -95,6 +95,11 @@ export function openMagicLink({ isUsed = false } = {}): Step {
   return async (context) => {
     const token = await requestMagicLinkToken(context);
     if (isUsed) await context.accounts.publicApi.consumeMagicLink({ token });
+    // A phone delivers a link once, but in a browser the signed-in navigator would read it again.
+    await context.page.route('**/auth/magic/consume', async (route) => {
+      await context.page.evaluate(() => history.replaceState(history.state, '', '/'));
+      await route.fallback();
+    });
     await loadApp(context, `/magic-link?token=${token}`);
   };
 }
