@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
 interface ChipProps {
   label: string;
   onPress(): void;
-  role?: 'button' | 'checkbox' | 'switch' | 'tab';
+  role?: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab';
   isSelected?: boolean;
   isHighlighted?: boolean;
   isLoading?: boolean;
@@ -40,7 +40,7 @@ export function Chip({
     <Touchable
       label={accessibilityLabel}
       role={role}
-      aria-checked={isCheckable ? isSelected : undefined}
+      aria-checked={isCheckable || role === 'radio' ? isSelected : undefined}
       aria-selected={role === 'tab' ? isSelected : undefined}
       aria-busy={isLoading}
       disabled={isLoading}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { sizes, spacing } from '../theme';
 
 import { AppText } from './AppText';
@@ -17,8 +18,9 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, description, action }: EmptyStateProps): ReactNode {
+  const isNarrow = useIsNarrowLayout();
   return (
-    <Column gap="sm" style={styles.container}>
+    <Column gap="sm" style={[styles.container, isNarrow && styles.narrowContainer]}>
       <Circle size={52} color="surfaceRaised">
         <Icon name={icon} size={22} />
       </Circle>
@@ -36,7 +38,8 @@ export function EmptyState({ icon, title, description, action }: EmptyStateProps
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', paddingVertical: spacing.md },
+  container: { alignItems: 'center', paddingVertical: spacing.xl },
+  narrowContainer: { paddingVertical: spacing.md },
   text: { maxWidth: 288 },
   action: { minHeight: sizes.touchTarget, marginTop: spacing.xxs },
 });

@@ -19,6 +19,10 @@ export function splitIntoWords(text: string): string[] {
   return text.match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
+export function getFirstClause(sentence: string): string {
+  return sentence.replace(/; .*|\.$/, '');
+}
+
 /** Returns the first letters of the first two words, or the first two letters of a single word. */
 export function getInitials(name: string): string {
   const [firstWord = '', secondWord] = splitIntoWords(name);

@@ -289,7 +289,7 @@ export const en = {
       noneFit_one: 'We checked {{number}} tender, and it does not fit',
       noneFit_other: 'We checked {{number}} tenders, and none fits',
       allDismissed: 'You have been through all your matches',
-      nextCheck: 'We check new notices every morning. More keywords or regions will find more.',
+      nextCheck: 'We check new notices every morning. A wider profile will find more.',
       filtered_one: 'Turn off the filter to see {{count}} hidden tender',
       filtered_other: 'Turn off the filter to see {{count}} hidden tenders',
       disableFilter: 'Turn off the filter',
@@ -311,6 +311,8 @@ export const en = {
     cancelled: 'Cancelled',
     timeLeft: 'Left to submit an offer',
     deadline: 'Offer deadline',
+    status: 'Tender status',
+    lastDeadline: 'Deadline: {{deadline}}',
     netValue: 'Net value',
     bidSecurityLabels: {
       whole_tender: 'Bid security',

@@ -284,8 +284,8 @@ export const pl = {
     newTenders_many: 'nowych przetargów',
     newTenders_other: 'nowego przetargu',
     outOfNotices_one: 'z {{number}} ogłoszenia',
-    outOfNotices_few: 'z {{number}} ogłoszeń',
-    outOfNotices_many: 'z {{number}} ogłoszeń',
+    outOfNotices_few: 'spośród {{number}} ogłoszeń',
+    outOfNotices_many: 'spośród {{number}} ogłoszeń',
     outOfNotices_other: 'z {{number}} ogłoszenia',
     freeCounter: '{{usedCount}} z {{limit}} dzisiaj',
     search: 'Szukaj przetargu',
@@ -322,7 +322,7 @@ export const pl = {
       noneFit_other: 'Sprawdziliśmy {{number}} przetargu i na razie nic nie pasuje',
       allDismissed: 'Wszystkie dopasowania przejrzane',
       nextCheck:
-        'Nowe ogłoszenia sprawdzamy co rano. Dodaj słowa kluczowe lub województwa, aby dostawać ich więcej.',
+        'Nowe ogłoszenia sprawdzamy co rano. Poszerz profil, aby dostawać więcej dopasowań.',
       filtered_one: 'Wyłącz filtr, aby zobaczyć {{count}}\u00a0ukryty przetarg',
       filtered_few: 'Wyłącz filtr, aby zobaczyć {{count}}\u00a0ukryte przetargi',
       filtered_many: 'Wyłącz filtr, aby zobaczyć {{count}}\u00a0ukrytych przetargów',
@@ -346,6 +346,8 @@ export const pl = {
     cancelled: 'Unieważniony',
     timeLeft: 'Do złożenia oferty',
     deadline: 'Termin składania ofert',
+    status: 'Status przetargu',
+    lastDeadline: 'Termin: {{deadline}}',
     netValue: 'Wartość netto',
     bidSecurityLabels: {
       whole_tender: 'Wadium',
@@ -393,7 +395,7 @@ export const pl = {
   lots: {
     title: 'Części zamówienia',
     none: 'Zamówienie nie jest podzielone na części.',
-    showAll: 'Szczegóły wszystkich części',
+    showAll: 'Wszystkie części',
     netValue: '{{amount}} netto',
     bidSecurity: 'Wadium {{amount}}',
   },
@@ -490,7 +492,7 @@ export const pl = {
     cpvPrefix: 'CPV\u00a0{{cpvPrefix}}',
     period_one: 'ostatni miesiąc',
     period_few: 'ostatnie {{count}} miesiące',
-    period_many: 'ostatnie {{count}} miesięcy',
+    period_many: 'ostatnich {{count}} miesięcy',
     period_other: 'ostatnie {{count}} miesiąca',
     medianPrice: 'Mediana zwycięskiej ceny brutto',
     priceRange: 'od {{min}} do {{max}}',
@@ -581,7 +583,7 @@ export const pl = {
   },
   settings: {
     title: 'Ustawienia',
-    push: 'Powiadomienia o nowych',
+    push: 'Powiadomienia push',
     pushChannelName: 'Nowe dopasowania',
     pushStates: {
       available: 'Rano, gdy pasują nowe przetargi',

@@ -21,7 +21,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { t } = useLocale();
   return (
     <BlurView tint="dark" style={styles.bar}>
-      <View role="tablist" style={[styles.tabs, { paddingBottom: insets.bottom }]}>
+      <View
+        role="tablist"
+        style={[styles.tabs, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
+      >
         {state.routes.map((route, index) => {
           const { icon, labelKey } = TABS[route.name as keyof TabParamList];
           const isSelected = index === state.index;

@@ -59,6 +59,7 @@ export function CredentialsScreen({
     'invalid_email',
     'email_already_registered',
   );
+  const isPasswordError = hasErrorCode(authentication.error, 'wrong_credentials');
 
   async function requestMagicLink(): Promise<void> {
     if (!(await trigger('email', { shouldFocus: true }))) return;
@@ -94,12 +95,13 @@ export function CredentialsScreen({
             ? t('password.placeholder', { minLength: PASSWORD_MIN_LENGTH })
             : undefined
         }
-        error={isEmailError ? null : errorMessage}
+        error={isPasswordError ? errorMessage : null}
         autoComplete={autoComplete}
         returnKeyType="go"
         onSubmitEditing={() => submitForm()}
       />
       <Column gap="sm" style={styles.actions}>
+        <FieldError message={isEmailError || isPasswordError ? null : errorMessage} />
         <Button
           label={t(`authentication.${mode}.title`)}
           isLoading={authentication.isPending}

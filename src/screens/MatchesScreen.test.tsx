@@ -38,6 +38,14 @@ function listCardTitles() {
   return screen.queryAllByTestId('match-card').map(({ props }) => props.accessibilityLabel);
 }
 
+test('a card shows the first clause of the reason', async () => {
+  api.tenders = [buildMatch({ reason: 'Includes “asfalt”; the buyer is in your region.' })];
+
+  await launchSignedIn();
+
+  expect(screen.getByText('Includes “asfalt”')).toBeOnTheScreen();
+});
+
 describe('empty states', () => {
   test('without a profile, offers the profile setup', async () => {
     api.profile = null;

@@ -84,7 +84,10 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>): ReactNo
         <ScreenHeader title={t(isCurrentPasswordShown ? 'password.change' : 'password.set')} />
       }
       footer={
-        <Button label={t('common.save')} isLoading={change.isPending} onPress={savePassword} />
+        <>
+          <FieldError message={isCurrentPasswordWrong ? null : errorMessage} />
+          <Button label={t('common.save')} isLoading={change.isPending} onPress={savePassword} />
+        </>
       }
     >
       <OfflineBanner />
@@ -103,7 +106,6 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>): ReactNo
         name="newPassword"
         label={t('password.new')}
         placeholder={t('password.placeholder', { minLength: PASSWORD_MIN_LENGTH })}
-        error={isCurrentPasswordWrong ? null : errorMessage}
         autoComplete="new-password"
         onSubmitEditing={() => savePassword()}
       />

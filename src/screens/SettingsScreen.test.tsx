@@ -85,7 +85,7 @@ describe('threshold', () => {
   });
 
   test('leaving with an unsaved preset asks first', async () => {
-    await pressButton('5,000 zł');
+    await pressControl('radio', '5,000 zł');
 
     await pressButton('Back');
 

@@ -31,6 +31,14 @@ describe('detail', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
+  test("does not repeat a city that ends the authority's name", async () => {
+    api.tenders = [buildTender({ authorityName: 'GMINA BRZEZIE', authorityCity: 'Brzezie' })];
+
+    await launchAtScreen('Tender');
+
+    expect(screen.getByText('GMINA BRZEZIE')).toBeOnTheScreen();
+  });
+
   test('offers no link to a procedure address that is not a web page', async () => {
     api.tenders = [buildTender({ procedureUrl: 'mailto:przetargi@example.com' })];
 

@@ -1,23 +1,25 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Chip, ChipGroup } from '../components/Chip';
 import { DiscardGuard } from '../components/DiscardGuard';
+import { FieldError } from '../components/FieldError';
 import { FormField } from '../components/FormField';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { ScrollScreen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { thresholdSchema } from '../domain/forms';
+import { parseAmount } from '../domain/parseAmount';
 import { describeError } from '../i18n/describeError';
 import { formatAmount, formatNumber } from '../i18n/formatNumbers';
 import { useLocale } from '../i18n/useLocale';
 import type { ScreenProps } from '../navigation/routes';
 import { useChangeThreshold, useProfileQuery } from '../queries/profile';
 
-const PRESET_AMOUNTS_PLN = [5000, 10_000, 20_000, 50_000];
+const PRESET_AMOUNTS_PLN = [5000, 20_000, 50_000];
 
 export function ThresholdScreen({ navigation }: ScreenProps<'Threshold'>): ReactNode {
   const locale = useLocale();
@@ -28,6 +30,7 @@ export function ThresholdScreen({ navigation }: ScreenProps<'Threshold'>): React
     resolver: zodResolver(thresholdSchema),
     defaultValues: { amount: profile ? formatNumber(locale, profile.smallFirmThresholdPln) : '' },
   });
+  const typedAmount = parseAmount(useWatch({ control, name: 'amount' }));
   const saveThreshold = handleSubmit(({ amount }) => save.mutate(amount));
 
   useEffect(() => {
@@ -39,7 +42,10 @@ export function ThresholdScreen({ navigation }: ScreenProps<'Threshold'>): React
       gap="md"
       header={<ScreenHeader title={t('threshold.title')} />}
       footer={
-        <Button label={t('common.save')} isLoading={save.isPending} onPress={saveThreshold} />
+        <>
+          <FieldError message={save.error && describeError(locale, save.error)} />
+          <Button label={t('common.save')} isLoading={save.isPending} onPress={saveThreshold} />
+        </>
       }
     >
       <OfflineBanner />
@@ -48,7 +54,6 @@ export function ThresholdScreen({ navigation }: ScreenProps<'Threshold'>): React
         control={control}
         name="amount"
         label={t('threshold.inputLabel')}
-        error={save.error && describeError(locale, save.error)}
         inputMode="decimal"
         onSubmitEditing={() => saveThreshold()}
       />
@@ -56,7 +61,9 @@ export function ThresholdScreen({ navigation }: ScreenProps<'Threshold'>): React
         {PRESET_AMOUNTS_PLN.map((amount) => (
           <Chip
             key={amount}
+            role="radio"
             label={formatAmount(locale, amount)}
+            isSelected={amount === typedAmount}
             onPress={() =>
               setValue('amount', formatNumber(locale, amount), {
                 shouldDirty: true,

@@ -85,7 +85,7 @@ test('3. Free limit', async () => {
 test('4. Match content', async () => {
   const contract = {
     ...ROAD,
-    authority: { name: 'Gmina Brzezie', city: 'Brzezie' },
+    authority: { name: 'Gmina Brzezie', city: 'Zalesie' },
     valuePln: 1_240_000,
     bidSecurityPln: null,
     criterionWeights: { Cena: 60, Gwarancja: 40 },
@@ -101,7 +101,7 @@ test('4. Match content', async () => {
   await pressControl('link', 'Open full notice');
 
   const expectedTexts = [
-    'Gmina Brzezie · Brzezie',
+    'Gmina Brzezie · Zalesie',
     'Thu, 20 May, 10:00',
     '1,240,000 zł',
     '45233120-6',

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { MatchSummary, Stage } from '../../domain/api.generated';
 import { getCountdown } from '../../domain/countdown';
+import { getFirstClause } from '../../domain/text';
 import { joinDetails } from '../../i18n/describeChange';
 import { formatCountdown } from '../../i18n/formatDates';
 import { formatAmount } from '../../i18n/formatNumbers';
@@ -57,7 +58,7 @@ export const MatchCard = memo(function MatchCard({
         score={score}
         title={title}
         authorityName={authorityName}
-        reason={reason}
+        reason={getFirstClause(reason)}
         isDimmed={countdown.state !== 'open'}
       >
         <Tag

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { BidSecurity, MatchSummary } from '../../domain/api.generated';
 import { getCountdown } from '../../domain/countdown';
+import { foldText } from '../../domain/text';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { joinDetails } from '../../i18n/describeChange';
 import { formatCountdown, formatDeadline } from '../../i18n/formatDates';
@@ -45,6 +46,11 @@ function createBidSecurityMetric(
   };
 }
 
+/** Omits a city that ends the name, as in "Gmina Brzezie". */
+function describeAuthority(name: string, city: string | null | undefined): string {
+  return city && foldText(name).endsWith(` ${foldText(city)}`) ? name : joinDetails([name, city]);
+}
+
 interface TenderSummaryProps {
   match: MatchSummary;
   authorityCity: string | null | undefined;
@@ -55,6 +61,7 @@ export function TenderSummary({ match, authorityCity }: TenderSummaryProps): Rea
   const locale = useLocale();
   const countdown = getCountdown(match, useCurrentTime());
   const isOpen = countdown.state === 'open';
+  const deadline = formatDeadline(locale, match.deadlineAt, isOpen ? 'weekdayLong' : 'full');
   return (
     <>
       <Column gap="xs" style={styles.heading}>
@@ -65,13 +72,15 @@ export function TenderSummary({ match, authorityCity }: TenderSummaryProps): Rea
         >
           {match.title}
         </AppText>
-        <AppText color="textSecondary">{joinDetails([match.authorityName, authorityCity])}</AppText>
+        <AppText color="textSecondary">
+          {describeAuthority(match.authorityName, authorityCity)}
+        </AppText>
       </Column>
       <GradientCard
         isMuted={!isOpen}
-        label={locale.t(isOpen ? 'tender.timeLeft' : 'tender.deadline')}
+        label={locale.t(isOpen ? 'tender.timeLeft' : 'tender.status')}
         figure={formatCountdown(locale, countdown)}
-        caption={formatDeadline(locale, match.deadlineAt, isOpen ? 'weekdayLong' : 'full')}
+        caption={isOpen ? deadline : locale.t('tender.lastDeadline', { deadline })}
       />
       <MetricCards
         metrics={[
