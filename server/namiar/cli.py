@@ -86,10 +86,7 @@ def run_worker() -> None:
     """Run the 06:00 daily job and the profile checks."""
     settings = _load_checked_settings()
     log_unconfigured_services(settings)
-    # On SIGINT, `asyncio.run` cancels its task and then raises `KeyboardInterrupt`.
-    signal.signal(signal.SIGTERM, lambda *_: signal.raise_signal(signal.SIGINT))
-    with suppress(KeyboardInterrupt):
-        asyncio.run(_run_with_services(worker.run_worker, settings))
+    asyncio.run(_run_worker_until_signal(settings))
 
 
 @cli.command("migrate")
@@ -149,6 +146,14 @@ async def _run_with_services(run_job: _Job, settings: Settings) -> None:
         open_services(settings, session_factory) as services,
     ):
         await run_job(session_factory=session_factory, services=services, settings=settings)
+
+
+async def _run_worker_until_signal(settings: Settings) -> None:
+    task = asyncio.create_task(_run_with_services(worker.run_worker, settings))
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        asyncio.get_running_loop().add_signal_handler(signal_number, task.cancel)
+    with suppress(asyncio.CancelledError):
+        await task
 
 
 async def _import_with_progress_bar(

@@ -5,6 +5,7 @@ import re
 from contextlib import asynccontextmanager
 
 LOG_TIMEOUT_SECONDS = 120
+EXIT_TIMEOUT_SECONDS = 60
 
 
 @asynccontextmanager
@@ -18,7 +19,7 @@ async def open_process(*command, **options):
     finally:
         if process.returncode is None:
             process.terminate()
-        await process.communicate()
+        await asyncio.wait_for(process.communicate(), EXIT_TIMEOUT_SECONDS)
 
 
 async def wait_for_log_line(process, pattern):

@@ -1,5 +1,7 @@
 import asyncio
+import signal
 import sys
+from functools import partial
 
 import httpx
 import psycopg
@@ -146,8 +148,12 @@ async def test_run_daily_job_matches_a_new_notice(run_command, bulletin, session
     assert await session.scalar(select(Match.tender_id)) == draft.tender_id
 
 
-async def test_worker_exits_cleanly_on_sigterm():
-    async with open_process(*COMMAND, "worker") as process:
+# A shell starts a background job with SIGINT ignored.
+@pytest.mark.parametrize("sigint_handler", [signal.SIG_DFL, signal.SIG_IGN])
+async def test_worker_exits_cleanly_on_sigterm(sigint_handler):
+    set_handler = partial(signal.signal, signal.SIGINT, sigint_handler)
+
+    async with open_process(*COMMAND, "worker", preexec_fn=set_handler) as process:
         await wait_for_log_line(process, "daily_run_ended")
 
     assert process.returncode == 0
