@@ -2,7 +2,7 @@
 
 import copy
 from collections.abc import Collection, Sequence
-from itertools import accumulate, pairwise
+from itertools import chain
 from typing import NamedTuple
 
 import numpy as np
@@ -91,17 +91,19 @@ class TenderIndex:
 
     def _find_batch_candidates(self, profiles: Sequence[MatchingProfile]) -> list[list[Candidate]]:
         pairs = self.find_pairs(profiles)
-        scores = MODEL.compute_scores(pairs.features)
-        ranking = np.flatnonzero(scores >= CANDIDATE_MIN_SCORE)
-        ranking = ranking[np.argsort(-scores[ranking], kind="stable")]
-        ranked_pairs = np.column_stack([pairs.profile_indexes, pairs.tender_indexes, scores])[
-            ranking
-        ]
-        candidate_lists: list[list[Candidate]] = [[] for _ in profiles]
-        for profile_index, tender_index, score in ranked_pairs.tolist():
-            locations = tuple(pairs.keyword_locations[profile_index][:, tender_index].tolist())
-            candidate = Candidate(self.tenders[tender_index], score, locations)
-            candidate_lists[profile_index].append(candidate)
+        scores = np.zeros((len(profiles), len(self.tenders)), np.int8)
+        scores[pairs.profile_indexes, pairs.tender_indexes] = MODEL.compute_scores(pairs.features)
+        candidate_lists = []
+        for profile_scores, locations in zip(scores, pairs.keyword_locations, strict=True):
+            indexes = np.flatnonzero(profile_scores >= CANDIDATE_MIN_SCORE)
+            ranking = indexes[np.argsort(-profile_scores[indexes], kind="stable")]
+            candidates = map(
+                Candidate,
+                [self.tenders[index] for index in ranking.tolist()],
+                profile_scores[ranking].tolist(),
+                map(tuple, locations[:, ranking].T.tolist()),
+            )
+            candidate_lists.append(list(candidates))
         return candidate_lists
 
     def _apply_pre_filter(
@@ -121,7 +123,10 @@ class TenderIndex:
         return pair_mask
 
     def _locate_phrases(self, phrase_lists: Sequence[Sequence[Phrase]]) -> list[NDArray[np.int8]]:
-        all_phrases = [phrase for phrases in phrase_lists for phrase in phrases]
-        locations = self._phrases.locate_phrases(all_phrases)
-        offsets = accumulate(map(len, phrase_lists), initial=0)
-        return [locations[start:end] for start, end in pairwise(offsets)]
+        """Firms of one trade share keywords, so each distinct phrase is looked up once."""
+        distinct_phrases = list(dict.fromkeys(chain.from_iterable(phrase_lists)))
+        rows_by_phrase = {phrase: row for row, phrase in enumerate(distinct_phrases)}
+        locations = self._phrases.locate_phrases(distinct_phrases)
+        return [
+            locations[[rows_by_phrase[phrase] for phrase in phrases]] for phrases in phrase_lists
+        ]
