@@ -29,16 +29,17 @@ from namiar.settings import Settings
 from namiar.tenders.router import router as tenders_router
 from namiar.workspace.router import router as workspace_router
 
+# Routes are matched in this order, so the most requested come first.
 ROUTERS = (
-    accounts_router,
-    profiles_router,
-    cpv_router,
-    matching_router,
+    workspace_router,
     tenders_router,
+    matching_router,
+    plans_router,
+    profiles_router,
+    accounts_router,
     explanations_router,
     awards_router,
-    workspace_router,
-    plans_router,
+    cpv_router,
     notifications_router,
     events_router,
     health_router,

@@ -1,5 +1,6 @@
 """The engine, sessions, the declarative base and shared column types."""
 
+import select
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import datetime
@@ -8,7 +9,19 @@ from enum import StrEnum
 from typing import Any, ClassVar
 
 from pydantic import TypeAdapter
-from sqlalchemy import URL, DateTime, Dialect, Enum, MetaData, Numeric, Text, exc, make_url
+from sqlalchemy import (
+    URL,
+    AdaptedConnection,
+    DateTime,
+    Dialect,
+    Enum,
+    MetaData,
+    Numeric,
+    Text,
+    event,
+    exc,
+    make_url,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
@@ -37,12 +50,26 @@ def get_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def _reject_closed_connection(connection: AdaptedConnection, *_: object) -> None:
+    """Do the job of `pool_pre_ping` without its round trip.
+
+    The socket of an idle connection is readable only after the server has closed it.
+    """
+    poller = select.poll()
+    poller.register(connection.driver_connection, select.POLLIN)
+    if poller.poll(0):
+        raise exc.DisconnectionError("the server closed the pooled connection")
+
+
 @asynccontextmanager
 async def open_database(settings: Settings) -> AsyncIterator[SessionFactory]:
     engine = create_async_engine(
         get_driver_url(settings.database_url),
         pool_size=settings.database_pool_size,
-        pool_pre_ping=True,
+        # An overflow connection is closed after one use. Opening them makes a load peak worse.
+        max_overflow=0,
+        # The most recently used connection already has its statements prepared.
+        pool_use_lifo=True,
         # Statement parameters include notes and hashes, and exception messages are logged.
         hide_parameters=True,
         # A task cancelled during the first connection's hstore lookup gets a `ProgrammingError`
@@ -50,6 +77,7 @@ async def open_database(settings: Settings) -> AsyncIterator[SessionFactory]:
         use_native_hstore=False,
         connect_args=CONNECTION_PARAMETERS,
     )
+    event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
     try:
         yield async_sessionmaker(engine, expire_on_commit=False)
     finally:

@@ -3,7 +3,7 @@
 from collections.abc import AsyncIterator
 from typing import Annotated, cast
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -29,13 +29,18 @@ ServicesDependency = Annotated[Services, Depends(get_services)]
 SessionFactoryDependency = Annotated[SessionFactory, Depends(get_session_factory)]
 
 
-async def open_session(session_factory: SessionFactoryDependency) -> AsyncIterator[AsyncSession]:
+async def open_session(
+    request: Request, session_factory: SessionFactoryDependency
+) -> AsyncIterator[AsyncSession]:
     """Yield the request's session, and commit it before the response is sent.
 
     A handler that awaits slow work (hashing, scoring, an external service) commits first,
     which returns the connection to the pool.
     """
     async with session_factory() as session:
+        if request.method == "GET":
+            # Reads need no transaction, whose BEGIN and COMMIT are two more round trips.
+            await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
         yield session
         await session.commit()
 

@@ -1,6 +1,7 @@
 """Password rules and bcrypt hashing."""
 
 import asyncio
+import os
 import unicodedata
 from concurrent.futures import ThreadPoolExecutor
 
@@ -9,8 +10,16 @@ import bcrypt
 from namiar.errors import DomainError, ErrorCode
 from namiar.input_limits import PASSWORD_MAX_BYTES, PASSWORD_MIN_LENGTH
 
+HASHING_THREAD_NICENESS = 7
+
 # One thread per API process: a burst of sign-ins queues here and leaves CPU time to other requests.
-_hashing_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="bcrypt")
+# On Linux, `os.nice` lowers the priority of the calling thread only.
+_hashing_executor = ThreadPoolExecutor(
+    max_workers=1,
+    thread_name_prefix="bcrypt",
+    initializer=os.nice,
+    initargs=(HASHING_THREAD_NICENESS,),
+)
 
 
 def validate_password(password: str) -> None:

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from namiar.events.schemas import EventType
@@ -13,6 +13,8 @@ EVENT_CHANNEL = "live_events"
 REVOCATION_CHANNEL = "revoked_sessions"
 # A NOTIFY payload holds at most 8,000 bytes.
 IDS_PER_NOTIFICATION = 150
+
+_NOTIFY = select(func.pg_notify(bindparam("channel"), bindparam("payload")))
 
 
 class EventNotification(BaseModel):
@@ -57,4 +59,4 @@ def _split_ids(ids: Sequence[UUID]) -> list[Sequence[UUID]]:
 
 
 async def _send_notification(session: AsyncSession, channel: str, payload: BaseModel) -> None:
-    await session.execute(select(func.pg_notify(channel, payload.model_dump_json())))
+    await session.execute(_NOTIFY, {"channel": channel, "payload": payload.model_dump_json()})

@@ -3,7 +3,7 @@
 import asyncio
 
 import structlog
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -22,20 +22,26 @@ from namiar.workspace.checklist import replace_suggested_items
 
 EXPLANATION_TIMEOUT_SECONDS = 20
 
+_SELECT_CONTENT = select(CachedExplanation.content).where(
+    CachedExplanation.user_id == bindparam("user_id"),
+    CachedExplanation.tender_id == bindparam("tender_id"),
+    CachedExplanation.language == bindparam("language"),
+    CachedExplanation.tender_revision == bindparam("tender_revision"),
+)
+
 logger = structlog.get_logger()
 
 
 async def get_cached_explanation(
     session: AsyncSession, *, user: User, tender: Tender
 ) -> TenderExplanation | None:
-    return await session.scalar(
-        select(CachedExplanation.content).where(
-            CachedExplanation.user_id == user.id,
-            CachedExplanation.tender_id == tender.id,
-            CachedExplanation.language == user.language,
-            CachedExplanation.tender_revision == tender.revision,
-        )
-    )
+    parameters = {
+        "user_id": user.id,
+        "tender_id": tender.id,
+        "language": user.language,
+        "tender_revision": tender.revision,
+    }
+    return await session.scalar(_SELECT_CONTENT, parameters)
 
 
 async def explain_tender(
