@@ -62,8 +62,14 @@ class ReasonWriter:
         location = max(keywords, default=KeywordLocation.ABSENT)
         shared_code = self._find_shared_code(candidate.tender)
         if location >= KeywordLocation.SCOPE:
-            main_point = self._describe_keywords(keywords.pop(location), location, candidate)
-            if scope_keywords := keywords.get(KeywordLocation.SCOPE):
+            main_keywords = keywords.pop(location)
+            scope_keywords = keywords.get(KeywordLocation.SCOPE, [])
+            # One word, such as "drogi", would be the main point of all of a firm's matches.
+            is_single_word = len(main_keywords) == 1 and " " not in main_keywords[0]
+            if location == KeywordLocation.TITLE and is_single_word and scope_keywords:
+                main_keywords.append(scope_keywords.pop(0))
+            main_point = self._describe_keywords(main_keywords, location, candidate)
+            if scope_keywords:
                 return main_point, wording.also_in_scope.format(
                     keywords=self._list_keywords(scope_keywords)
                 )

@@ -49,6 +49,14 @@ async def test_reason_does_not_claim_a_keyword_whose_words_belong_to_other_phras
     )
 
 
+async def test_single_word_in_the_title_is_joined_by_a_keyword_of_the_scope():
+    tender = build_tender("Budowa chodnika", scope="Przebudowa drogi.")
+
+    reason = await get_reason(ROAD_PROFILE, tender, score=90)
+
+    assert reason.startswith("Chodnik i przebudowa drogi to Twoja specjalność")
+
+
 async def test_english_reason_quotes_the_polish_keyword():
     profile = replace(ROAD_PROFILE, language=Language.ENGLISH)
 
@@ -140,7 +148,7 @@ async def test_reason_keeps_capitals_only_in_acronyms_and_names(keyword, expecte
 
     reason = await get_reason(profile, build_tender("Remont drogi", scope=keyword))
 
-    assert reason == f"Droga, jak w Twoim profilu; w zakresie także {expected_text}."
+    assert reason == f"Droga i {expected_text}, jak w Twoim profilu."
 
 
 async def test_reason_with_the_longest_label_fits_the_limit():

@@ -30,7 +30,7 @@ async def test_sentence_gives_polish_keywords_in_dictionary_form(sentence):
         sentence=sentence, tender_index=EMPTY_INDEX
     )
 
-    assert suggestion.keywords[:3] == ["nawierzchnia asfaltowa", "droga", "chodnik"]
+    assert suggestion.keywords[:3] == ["nawierzchnia asfaltowa", "drogi", "chodniki"]
 
 
 @pytest.mark.parametrize(
