@@ -30,9 +30,15 @@ def create_database_if_missing(database_url: str) -> None:
 
 
 def drop_database(database_url: str) -> None:
-    name = sql.Identifier(_get_database_name(database_url))
+    """`WITH (FORCE)` would fail for a non-superuser while autovacuum is connected."""
+    name = _get_database_name(database_url)
     with _connect_to_server(database_url) as connection:
-        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+        connection.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = %s AND usename = current_user",
+            [name],
+        )
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {}").format(sql.Identifier(name)))
 
 
 @contextmanager
