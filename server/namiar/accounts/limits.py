@@ -30,7 +30,7 @@ class EmailRateLimits:
 
 SIGN_UP_LIMIT = RateLimitRule(name="sign_up", max_count=100, window=LONG_WINDOW)
 PASSWORD_CHANGE_LIMIT = RateLimitRule(name="password_change", max_count=10, window=SHORT_WINDOW)
-# Each language change queues a profile check.
+# Each language change rewrites the account's reasons.
 LANGUAGE_CHANGE_LIMIT = RateLimitRule(name="language_change", max_count=30, window=LONG_WINDOW)
 SIGN_IN_LIMITS = EmailRateLimits(
     per_client=RateLimitRule(name="sign_in_client", max_count=300, window=SHORT_WINDOW),

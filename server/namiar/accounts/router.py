@@ -21,7 +21,7 @@ from namiar.accounts.schemas import (
 from namiar.accounts.sessions import revoke_session
 from namiar.dependencies import ServicesDependency, SessionDependency, SettingsDependency
 from namiar.language import Language
-from namiar.profiles.service import request_new_reasons
+from namiar.matching.reason_rewrite import rewrite_reasons
 from namiar.rate_limits.dependencies import ClientAddress
 from namiar.rate_limits.service import enforce_user_rate_limit
 
@@ -104,9 +104,10 @@ async def change_language(
     body: LanguageChange, principal: CurrentPrincipal, session: SessionDependency
 ) -> Account:
     user_id = principal.user.id
-    await enforce_user_rate_limit(session, rule=LANGUAGE_CHANGE_LIMIT, user_id=user_id)
-    await service.change_language(session, user_id=user_id, language=body.language)
-    await request_new_reasons(session, user_id=user_id)
+    if body.language != principal.user.language:
+        await enforce_user_rate_limit(session, rule=LANGUAGE_CHANGE_LIMIT, user_id=user_id)
+        await service.change_language(session, user_id=user_id, language=body.language)
+        await rewrite_reasons(session, user_id=user_id)
     return service.describe_account(principal)
 
 

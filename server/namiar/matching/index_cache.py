@@ -19,6 +19,7 @@ from namiar.tenders.models import Tender
 
 REFRESH_INTERVAL_SECONDS = 10
 ROWS_PER_PARTITION = 100
+MATCHABLE_COLUMNS = [getattr(Tender, name) for name in MatchableTender.model_fields]
 
 logger = structlog.get_logger()
 
@@ -123,8 +124,8 @@ class OpenTenderIndexCache:
 
     async def _load_tenders(self) -> tuple[list[MatchableTender], dict[str, int]]:
         """Stream the open tenders in small partitions, which keeps the event loop responsive."""
-        columns = [getattr(Tender, name) for name in MatchableTender.model_fields]
-        statement = select(Tender.revision, *columns).where(Tender.is_open_at(get_current_time()))
+        is_open = Tender.is_open_at(get_current_time())
+        statement = select(Tender.revision, *MATCHABLE_COLUMNS).where(is_open)
         tenders = []
         revisions_by_id: dict[str, int] = {}
         async with self._session_factory() as session:

@@ -97,10 +97,7 @@ async def _delete_rescored_hidden_matches(
 async def _insert_hidden_matches(
     session: AsyncSession, *, results: Sequence[ScoringResult], now: datetime
 ) -> None:
-    """Skip tenders that closed during scoring.
-
-    A match that is already visible gets only the new reason, which follows the account's language.
-    """
+    """Skip tenders that closed during scoring, and keep existing visible matches unchanged."""
     rows = unnest_rows(
         [Match.user_id, Match.tender_id, Match.score, Match.reason],
         [
@@ -114,13 +111,10 @@ async def _insert_hidden_matches(
         .join_from(rows, Tender, Tender.id == rows.c.tender_id)
         .where(Tender.is_open_at(now))
     )
-    statement = insert(Match).from_select(new_matches.selected_columns.keys(), new_matches)
     await session.execute(
-        statement.on_conflict_do_update(
-            index_elements=[Match.user_id, Match.tender_id],
-            set_={"reason": statement.excluded.reason},
-            where=Match.reason != statement.excluded.reason,
-        )
+        insert(Match)
+        .from_select(new_matches.selected_columns.keys(), new_matches)
+        .on_conflict_do_nothing()
     )
 
 

@@ -65,12 +65,6 @@ async def request_recheck(session: AsyncSession, *, user_id: UUID) -> None:
     await queue_check(session, user_id=user_id)
 
 
-async def request_new_reasons(session: AsyncSession, *, user_id: UUID) -> None:
-    """Queue a check, which rewrites the reasons of open matches in the account's language."""
-    if await session.get(CompanyProfile, user_id) is not None:
-        await queue_check(session, user_id=user_id)
-
-
 async def _require_profile(session: AsyncSession, *, user_id: UUID) -> CompanyProfile:
     profile = await session.get(CompanyProfile, user_id)
     if profile is None:
