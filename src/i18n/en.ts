@@ -180,7 +180,7 @@ export const en = {
     setUp: 'Set up the profile',
     edit: 'Edit profile',
     finish: 'Show my tenders',
-    step: 'Step {{number}} of {{total}}',
+    step: '{{number}} of {{total}}',
     questions: {
       company: 'What is your company called?',
       trade: 'What do you do?',
